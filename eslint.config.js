@@ -1,0 +1,77 @@
+const reactNative = require('@react-native/eslint-config/flat');
+const {createTypeScriptImportResolver} = require('eslint-import-resolver-typescript');
+const importX = require('eslint-plugin-import-x');
+
+/** What each folder may import from its siblings. A request travels one way along these arrows. */
+const arrows = {
+    'app/src': {
+        screens: ['components', 'services', 'stores', 'navigation', 'styles', 'definitions'],
+        navigation: ['styles', 'stores', 'utils', 'definitions'],
+        components: ['styles', 'utils', 'definitions'],
+        services: ['stores', 'utils', 'definitions'],
+        stores: ['utils', 'definitions'],
+        utils: ['locales', 'styles', 'definitions'],
+        styles: [],
+        locales: [],
+    },
+    'server/src': {
+        commands: ['app.ts', 'services', 'utils', 'demo', 'standin'],
+        demo: ['services', 'utils'],
+        standin: ['routes', 'services', 'utils'],
+        routes: ['services', 'utils'],
+        services: ['entities', 'factories', 'utils'],
+        factories: ['entities'],
+        utils: ['entities', 'migrations'],
+        entities: [],
+        migrations: [],
+    },
+};
+
+const zones = Object.entries(arrows).flatMap(([root, folders]) =>
+    Object.entries(folders).map(([folder, allowed]) => ({
+        target: `./${root}/${folder}`,
+        from: `./${root}`,
+        except: [folder, ...allowed].map(name => `./${name}`),
+    })),
+);
+
+module.exports = [
+    {ignores: ['dist/', 'coverage/', '**/generated/', 'app/android/', 'app/ios/', '**/.expo/', '**/.cache/']},
+    // The project has no Flow, and the Flow plugin does not run on ESLint 9.
+    ...reactNative.filter(config => !config.plugins?.['ft-flow']),
+    {
+        files: ['**/*.{js,ts,tsx}'],
+        languageOptions: {globals: {Buffer: 'readonly'}},
+        plugins: {'import-x': importX},
+        settings: {
+            'import-x/extensions': ['.ts', '.tsx'],
+            'import-x/resolver-next': [createTypeScriptImportResolver()],
+        },
+        rules: {
+            'no-void': ['error', {allowAsStatement: true}],
+            'import-x/no-cycle': ['error', {ignoreExternal: true}],
+            'import-x/no-restricted-paths': ['error', {basePath: __dirname, zones}],
+            'import-x/order': [
+                'error',
+                {
+                    groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+                    pathGroups: [{pattern: '@restaurant-discount/**', group: 'external'}],
+                    'newlines-between': 'always',
+                    alphabetize: {order: 'asc', caseInsensitive: true},
+                },
+            ],
+        },
+    },
+    {
+        files: ['**/*.{ts,tsx}'],
+        ignores: ['**/__tests__/**', 'e2e/**'],
+        rules: {
+            '@typescript-eslint/no-explicit-any': 'error',
+            '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+        },
+    },
+    {
+        files: ['server/**', 'contract/**', 'bench/**', 'scripts/**', 'e2e/**'],
+        rules: {'react-hooks/rules-of-hooks': 'off'},
+    },
+];

@@ -1,0 +1,25 @@
+const path = require('node:path');
+
+const swc = [
+    '@swc/jest',
+    {
+        jsc: {
+            target: 'es2022',
+            parser: {syntax: 'typescript', decorators: true},
+            transform: {legacyDecorator: true, useDefineForClassFields: false},
+        },
+    },
+];
+
+/** Packages that ship ES modules alone, which Jest cannot require untransformed. */
+const modulesOnly = ['jose', 'd3-geo', 'd3-array', 'internmap'];
+
+/** The Jest project for a folder whose tests run on plain Node. */
+module.exports = folder => ({
+    displayName: folder,
+    rootDir: path.join(__dirname, '..'),
+    roots: [`<rootDir>/${folder}`],
+    testMatch: ['**/*.test.ts'],
+    transform: {'\\.[jt]s$': swc},
+    transformIgnorePatterns: [`/node_modules/(?!(${modulesOnly.join('|')})/)`],
+});

@@ -1,0 +1,139 @@
+import * as v from 'valibot';
+
+import {countCharacters} from './characters';
+import {normalizeCode} from './codes';
+import {isRealDay} from './days';
+import {type Bounds, textLimits, useRules} from './limits';
+import {problem} from './problems';
+
+type TextSchema = v.GenericSchema<string, string>;
+
+/** The longest emoji has 15 UTF-16 units, so 16 a character caps the bytes and refuses no honest text. */
+const unitsPerCharacter = 16;
+
+/** NUL and lone surrogates, which PostgreSQL cannot store. */
+const unstorable = /[\0\ud800-\udfff]/u;
+
+/** Any storable string of at most `max` UTF-16 units. */
+export function plainString(max: number, limitShown: number = max): TextSchema {
+    return v.pipe(
+        v.string(problem('wrong_type')),
+        v.maxLength(max, problem('too_long', limitShown)),
+        v.check(value => !unstorable.test(value), problem('bad_characters')),
+    );
+}
+
+/** Text that is kept exactly as written. Its length is counted by `countCharacters`. */
+export function writtenText({min, max}: Bounds): TextSchema {
+    return v.pipe(
+        plainString(max * unitsPerCharacter, max),
+        v.rawCheck(({dataset, addIssue}) => {
+            if (dataset.issues) {
+                return;
+            }
+            const count = countCharacters(dataset.value);
+            if (count < min) {
+                addIssue({message: count === 0 ? problem('required') : problem('too_short', min)});
+            } else if (count > max) {
+                addIssue({message: problem('too_long', max)});
+            }
+        }),
+        v.description(`${min} to ${max} characters (graphemes, after trimming)`),
+    );
+}
+
+export function trimmedText(bounds: Bounds): TextSchema {
+    return v.pipe(writtenText(bounds), v.trim());
+}
+
+export function wholeNumber({min, max}: Bounds): v.GenericSchema<number, number> {
+    return v.pipe(
+        v.number(problem('wrong_type')),
+        v.integer(problem('not_whole')),
+        v.minValue(min, problem('too_small', min)),
+        v.maxValue(max, problem('too_large', max)),
+    );
+}
+
+export function choice<const Options extends readonly string[]>(options: Options): v.GenericSchema<Options[number]> {
+    return v.picklist(options, problem('bad_choice'));
+}
+
+/** A list whose length is checked before its items, so that a huge one is refused at once. */
+export function listOf<Item>(item: v.GenericSchema<Item, Item>, max: number): v.GenericSchema<Item[], Item[]> {
+    const tooLong = v.pipe(v.array(v.any()), v.maxLength(max, problem('too_many', max)));
+    const items = v.pipe(v.array(item, problem('wrong_type')), v.maxLength(max));
+    return v.lazy(input => (Array.isArray(input) && input.length > max ? tooLong : items));
+}
+
+/** An object of input. Unknown keys are dropped. */
+export function inputOf<Entries extends v.ObjectEntries>(entries: Entries): v.ObjectSchema<Entries, string> {
+    return v.object<Entries, string>(entries, problem('required'));
+}
+
+/** A card, use or reset code, as typed. */
+export function typedCode(length: number): TextSchema {
+    return v.pipe(
+        plainString(64),
+        v.transform(normalizeCode),
+        v.nonEmpty(problem('required')),
+        v.regex(new RegExp(`^[A-Z0-9]{${length}}$`), problem('bad_code', length)),
+    );
+}
+
+export const flag = v.boolean(problem('wrong_type'));
+
+export const day = v.pipe(v.string(problem('bad_date')), v.check(isRealDay, problem('bad_date')));
+
+export const email = v.pipe(
+    plainString(textLimits.email.max),
+    v.trim(),
+    v.toLowerCase(),
+    v.nonEmpty(problem('required')),
+    v.regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, problem('bad_email')),
+);
+
+export const newPassword = v.pipe(
+    plainString(textLimits.password.max),
+    v.minLength(textLimits.password.min, problem('too_short', textLimits.password.min)),
+);
+
+export const knownPassword = v.pipe(plainString(textLimits.password.max), v.nonEmpty(problem('required')));
+
+export const storePin = v.pipe(
+    v.string(problem('bad_pin')),
+    v.regex(new RegExp(`^[0-9]{${useRules.pinLength}}$`), problem('bad_pin')),
+);
+
+export const phoneNumber = v.pipe(
+    trimmedText(textLimits.phone),
+    v.check(value => /\d{3}/.test(value.normalize('NFKC')), problem('bad_phone')),
+);
+
+export function isHttpsLink(value: string): boolean {
+    return /^https:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i.test(value);
+}
+
+export const httpsLink = v.pipe(plainString(textLimits.link.max), v.trim(), v.check(isHttpsLink, problem('bad_link')));
+
+/** A row's id. Ids are opaque strings to clients. */
+export const rowId = v.pipe(v.string(), v.regex(/^[1-9]\d{0,17}$/));
+
+/** The query of a paged list: `after` is the last page's `next`. */
+export const pageQuery = {after: v.optional(plainString(200))};
+
+/** Runs a schema and names each bad field's first problem. */
+export function checkInput<Schema extends v.GenericSchema>(
+    schema: Schema,
+    input: unknown,
+): {value: v.InferOutput<Schema>; fields?: undefined} | {fields: Record<string, string>} {
+    const result = v.safeParse(schema, input, {abortPipeEarly: true});
+    if (result.success) {
+        return {value: result.output};
+    }
+    const fields: Record<string, string> = {};
+    for (const issue of result.issues) {
+        fields[String(issue.path?.[0]?.key ?? 'body')] ??= issue.message;
+    }
+    return {fields};
+}

@@ -1,0 +1,56 @@
+/** The bounds of every text, in characters as a person sees them. */
+export const textLimits = {
+    email: {min: 3, max: 254},
+    password: {min: 8, max: 128},
+    displayName: {min: 2, max: 30},
+    restaurantName: {min: 1, max: 100},
+    address: {min: 1, max: 200},
+    hours: {min: 0, max: 500},
+    phone: {min: 1, max: 60},
+    link: {min: 1, max: 1000},
+    offerTitle: {min: 1, max: 80},
+    offerTerms: {min: 0, max: 1000},
+    review: {min: 10, max: 1000},
+    reportNote: {min: 0, max: 300},
+    refusedWord: {min: 1, max: 40},
+    batch: {min: 1, max: 60},
+    campaignTitle: {min: 1, max: 100},
+    search: {min: 0, max: 100},
+} as const;
+
+/** The bounds of every whole number. */
+export const numberLimits = {
+    keyCost: {min: 1, max: 100},
+    stock: {min: 0, max: 1_000_000},
+    rank: {min: 0, max: 1000},
+    stars: {min: 1, max: 5},
+    cardCount: {min: 1, max: 10_000},
+    cardKeys: {min: 1, max: 1000},
+    mealsGoal: {min: 1, max: 100_000_000},
+} as const;
+
+/** The most items that a list may hold. */
+export const listLimits = {
+    reviewPhotos: 6,
+    restaurantPhotos: 10,
+    refusedWords: 2000,
+    page: 20,
+} as const;
+
+export const photoLimits = {bytes: 10 * 1024 * 1024, pixels: 50_000_000} as const;
+
+/** The figures of the unlock and use flow. */
+export const useRules = {
+    startingKeys: 3,
+    windowSeconds: 600,
+    pinLength: 4,
+    pinTries: 5,
+    lockSeconds: 15 * 60,
+    missMemorySeconds: 24 * 60 * 60,
+    codeLength: 6,
+} as const;
+
+export interface Bounds {
+    readonly min: number;
+    readonly max: number;
+}

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+
+import {isHttpsLink, plainString} from './fields';
+import {textLimits} from './limits';
+import {problem} from './problems';
+
+export const photoIdLength = 10;
+export const photoSizes = ['large', 'small'] as const;
+export type PhotoSize = (typeof photoSizes)[number];
+
+const ownPhoto = new RegExp(`^/photos/([0-9A-Za-z]{${photoIdLength}})$`);
+
+/** The address of a photo that our backend stores, relative to the API's address. */
+export function photoUrlOf(photoId: string): string {
+    return `/photos/${photoId}`;
+}
+
+/** The id within an address of our own photo route; undefined for any other link. */
+export function photoIdOf(url: string): string | undefined {
+    return ownPhoto.exec(url)?.[1];
+}
+
+export const ownPhotoUrl = v.pipe(v.string(problem('wrong_type')), v.regex(ownPhoto, problem('unknown_photo')));
+
+export const anyPhotoUrl = v.pipe(
+    plainString(textLimits.link.max),
+    v.check(url => ownPhoto.test(url) || isHttpsLink(url), problem('bad_link')),
+);

@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+
+import {day, flag, inputOf, pageQuery, trimmedText, wholeNumber} from '../fields';
+import {numberLimits, textLimits} from '../limits';
+import {idParam, pageOf, type Route, taipeiDate} from '../route';
+
+const campaignView = v.object({
+    id: v.string(),
+    title: v.string(),
+    mealsGoal: v.number(),
+    mealsCount: v.number(),
+    /** Uses count towards it now: it is the chosen campaign, and its last day has not passed. */
+    active: v.boolean(),
+    endsAt: taipeiDate,
+});
+export type CampaignView = v.InferOutput<typeof campaignView>;
+
+const campaignInput = inputOf({
+    title: trimmedText(textLimits.campaignTitle),
+    mealsGoal: wholeNumber(numberLimits.mealsGoal),
+    endsAt: day,
+});
+
+export const campaignRoutes = {
+    campaign: {
+        method: 'GET',
+        path: '/campaign',
+        summary: 'The active campaign, or null',
+        access: 'public',
+        reply: v.object({campaign: v.nullable(campaignView)}),
+    },
+    campaigns: {
+        method: 'GET',
+        path: '/admin/campaigns',
+        summary: 'Campaigns, newest first',
+        access: 'admin',
+        query: inputOf(pageQuery),
+        reply: pageOf(campaignView),
+    },
+    createCampaign: {
+        method: 'POST',
+        path: '/admin/campaigns',
+        summary: 'Start a campaign, in place of the active one',
+        access: 'admin',
+        body: campaignInput,
+        status: 201,
+        reply: campaignView,
+    },
+    editCampaign: {
+        method: 'PATCH',
+        path: '/admin/campaigns/:id',
+        summary: 'Change the fields sent. Activating one stops the other',
+        access: 'admin',
+        params: idParam,
+        body: v.partial(inputOf({...campaignInput.entries, active: flag})),
+        reply: campaignView,
+    },
+} as const satisfies Record<string, Route>;

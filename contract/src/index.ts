@@ -6,6 +6,7 @@ export * from './fields';
 export * from './kinds';
 export * from './limits';
 export * from './photos';
+export * from './places';
 export * from './problems';
 export * from './ratings';
 export * from './route';

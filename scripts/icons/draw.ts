@@ -3,29 +3,62 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import {glyph} from './glyph';
+import {PRIMARY, glyph, mark, tile} from './artwork';
 
-const app = path.join(__dirname, '../../app');
+type Picture = {file: string; pixels: number; drawing: string; opaque?: boolean};
+
+const APP = path.join(__dirname, '../../app');
+const XCASSETS = 'ios/RestaurantDiscount/Images.xcassets';
+const LAUNCH_POINTS = 120;
+const DENSITIES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
+
+/** Icons that fill their square get a margin, so that all look equally heavy. */
 const barIcons = {
-    'tab-discover': 'utensils',
-    'tab-map': 'map-marked-alt',
-    'tab-offers': 'ticket-alt',
-    'tab-profile': 'user',
-    'tab-admin': 'user-cog',
-    add: 'plus',
+    'tab-discover': glyph('utensils', 4),
+    'tab-map': glyph('map-marked-alt', 0),
+    'tab-offers': glyph('ticket-alt', 0),
+    'tab-profile': glyph('user', 4),
+    'tab-admin': glyph('user-cog', 0),
+    add: glyph('plus', 8),
 };
 
-async function main(): Promise<void> {
-    await mkdir(path.join(app, 'assets/icons'), {recursive: true});
-    for (const [file, name] of Object.entries(barIcons)) {
-        for (const scale of [1, 2, 3]) {
-            const inset = name === 'plus' ? 2 : name === 'user' || name === 'utensils' ? 1 : 0;
-            const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${24 * scale}" height="${24 * scale}" viewBox="0 0 24 24">${glyph(name, inset, inset, 24 - 2 * inset)}</svg>`;
-            await sharp(Buffer.from(svg)).toFile(
-                path.join(app, `assets/icons/${file}${scale > 1 ? `@${scale}x` : ''}.png`),
-            );
-        }
-    }
+function atEveryScale(name: string, points: number, drawing: string): Picture[] {
+    return ['', '@2x', '@3x'].map((suffix, index) => ({
+        file: `${name}${suffix}.png`,
+        pixels: points * (index + 1),
+        drawing,
+    }));
 }
 
-void main();
+function atEveryDensity(type: string, name: string, points: number, drawing: string): Picture[] {
+    return Object.entries(DENSITIES).map(([density, scale]) => ({
+        file: `android/app/src/main/res/${type}-${density}/${name}.png`,
+        pixels: points * scale,
+        drawing,
+    }));
+}
+
+const launchMark = mark(PRIMARY, 1);
+
+const pictures: Picture[] = [
+    ...Object.entries(barIcons).flatMap(([name, drawing]) => atEveryScale(`assets/icons/${name}`, 24, drawing)),
+    {file: 'assets/icons/favicon.png', pixels: 96, drawing: tile(22)},
+    ...atEveryScale('assets/icons/mark', LAUNCH_POINTS, launchMark),
+    ...atEveryScale(`${XCASSETS}/LaunchMark.imageset/mark`, LAUNCH_POINTS, launchMark),
+    // The App Store refuses an icon that has an alpha channel.
+    {file: `${XCASSETS}/AppIcon.appiconset/icon.png`, pixels: 1024, drawing: tile(0), opaque: true},
+    ...atEveryDensity('drawable', 'launch_mark', LAUNCH_POINTS, launchMark),
+    ...atEveryDensity('mipmap', 'ic_launcher', 48, tile(22)),
+    // A launcher may crop all but a central circle, 66 of 108 points across.
+    ...atEveryDensity('mipmap', 'ic_launcher_foreground', 108, mark('#ffffff', 0.44)),
+];
+
+async function render({file, pixels, drawing, opaque}: Picture): Promise<void> {
+    const target = path.join(APP, file);
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 100 100">${drawing}</svg>`;
+    const image = sharp(Buffer.from(svg));
+    await mkdir(path.dirname(target), {recursive: true});
+    await (opaque ? image.removeAlpha() : image).png({compressionLevel: 9}).toFile(target);
+}
+
+void Promise.all(pictures.map(render)).then(() => console.log(`Drew ${pictures.length} pictures.`));

@@ -1,0 +1,84 @@
+import type {MultiPolygon, Polygon} from 'geojson';
+import {feature} from 'topojson-client';
+import type {GeometryCollection, Topology} from 'topojson-specification';
+
+import {type District, districtWithCode, type Point} from './districts';
+import generated from './generated/outlines.topo.json';
+
+interface Outline {
+    /** Closed rings: the shores of the district's parts, and of their holes. */
+    rings: Point[][];
+    /** The box around the rings, widened by the margin. */
+    box: {west: number; east: number; south: number; north: number};
+}
+
+/** Piers, harbours and new land lie outside the simplified coast. Xiamen is over 4 km from Kinmen's. */
+const marginMetres = 3000;
+const metresPerDegree = 111_200;
+
+/** On a flat map, which is exact enough over a few kilometres. */
+export function metresBetween(a: Point, b: Point): number {
+    return Math.hypot(a.lat - b.lat, (a.lng - b.lng) * Math.cos((a.lat * Math.PI) / 180)) * metresPerDegree;
+}
+
+function toOutline(shape: Polygon | MultiPolygon): Outline {
+    const positions = shape.type === 'Polygon' ? shape.coordinates : shape.coordinates.flat();
+    const rings = positions.map(ring => ring.map(([lng, lat]) => ({lat: lat!, lng: lng!})));
+    const lngs = rings.flat().map(({lng}) => lng);
+    const lats = rings.flat().map(({lat}) => lat);
+    const margin = marginMetres / metresPerDegree;
+    const box = {
+        west: Math.min(...lngs) - margin,
+        east: Math.max(...lngs) + margin,
+        south: Math.min(...lats) - margin,
+        north: Math.max(...lats) + margin,
+    };
+    return {rings, box};
+}
+
+let decoded: Map<District, Outline> | undefined;
+
+function outlines(): Map<District, Outline> {
+    const topology = generated as unknown as Topology<{towns: GeometryCollection<{code: string}>}>;
+    decoded ??= new Map(
+        feature(topology, topology.objects.towns).features.map(({properties, geometry}) => [
+            districtWithCode(properties.code)!,
+            toOutline(geometry as Polygon | MultiPolygon),
+        ]),
+    );
+    return decoded;
+}
+
+function inBox({box}: Outline, {lat, lng}: Point): boolean {
+    return lng >= box.west && lng <= box.east && lat >= box.south && lat <= box.north;
+}
+
+/** A line going east from a point inside crosses the outline an odd number of times. */
+function holds({rings}: Outline, {lat, lng}: Point): boolean {
+    const crosses = (from: Point, to: Point): boolean =>
+        from.lat > lat !== to.lat > lat &&
+        lng < from.lng + ((to.lng - from.lng) * (lat - from.lat)) / (to.lat - from.lat);
+    const crossings = rings.flatMap(ring => ring.filter((to, index) => index > 0 && crosses(ring[index - 1]!, to)));
+    return crossings.length % 2 === 1;
+}
+
+/** A quick, loose test, for telling a district's own points from ones that are far off. */
+export function isAround(district: District, point: Point): boolean {
+    return inBox(outlines().get(district)!, point);
+}
+
+/** The district that holds a point or, just off the coast, the nearest one. None outside Taiwan. */
+export function districtAt(point: Point): District | undefined {
+    const around = [...outlines()].filter(([, outline]) => inBox(outline, point));
+    const holding = around.find(([, outline]) => holds(outline, point));
+    if (holding) {
+        return holding[0];
+    }
+    const [nearest] = around
+        .map(([district, {rings}]) => ({
+            district,
+            metres: Math.min(...rings.flat().map(corner => metresBetween(corner, point))),
+        }))
+        .sort((a, b) => a.metres - b.metres);
+    return nearest && nearest.metres <= marginMetres ? nearest.district : undefined;
+}

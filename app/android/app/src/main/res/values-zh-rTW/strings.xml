@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">餐廳優惠</string>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#1a6fb5</color>
+</resources>

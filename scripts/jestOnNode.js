@@ -20,6 +20,6 @@ module.exports = folder => ({
     rootDir: path.join(__dirname, '..'),
     roots: [`<rootDir>/${folder}`],
     testMatch: ['**/*.test.ts'],
-    transform: {'\\.[jt]s$': swc},
-    transformIgnorePatterns: [`/node_modules/(?!(${modulesOnly.join('|')})/)`],
+    transform: {'/@electric-sql/': require.resolve('./jestOutsideSandbox'), '\\.[jt]s$': swc},
+    transformIgnorePatterns: [`/node_modules/(?!(@electric-sql|${modulesOnly.join('|')})/)`],
 });

@@ -1,0 +1,135 @@
+import {Client, password} from './support/client';
+import {engines} from './support/postgres';
+import {testServer} from './support/server';
+
+describe.each(engines)('accounts on %s', engine => {
+    const server = testServer({engine});
+    const login = (email, typed = password) => server.guest.try('login', {body: {email, password: typed}});
+    const refresh = refreshToken => server.guest.try('refresh', {body: {refreshToken}});
+
+    afterEach(() => server.setClock(null));
+
+    it('registers a member with three keys, whatever role and keys are sent', async () => {
+        const diner = await server.member({email: ' Mei@Example.COM ', role: 'admin', keys: 99});
+        expect(await diner.call('me')).toMatchObject({email: 'mei@example.com', role: 'member', keys: 3});
+        const [stored] = await server.rows('SELECT * FROM member WHERE id = $1', [diner.member.id]);
+        expect(stored.passwordHash).toMatch(/^\$argon2id\$/);
+        expect((await login('MEI@example.com')).status).toBe(200);
+    });
+
+    it('gives an e-mail to one of several who register at once', async () => {
+        const body = {email: 'same@example.com', password, displayName: '同名'};
+        const codes = await Promise.all([1, 2, 3, 4].map(() => server.guest.refusal('register', {body})));
+        expect(codes.sort()).toEqual(['email_taken', 'email_taken', 'email_taken', undefined]);
+    });
+
+    it('answers a wrong password and an unknown e-mail alike', async () => {
+        const {member} = await server.member();
+        const wrong = await login(member.email, 'not the password');
+        expect([wrong.status, wrong.body.error.code]).toEqual([401, 'bad_credentials']);
+        expect((await login('nobody@example.com')).body).toEqual(wrong.body);
+    });
+
+    it('keeps a refresh token good until its successor is used, then ends the chain', async () => {
+        const first = (await server.member()).signedIn.refreshToken;
+        expect((await refresh(first)).status).toBe(200);
+        const second = (await refresh(first)).body.refreshToken;
+        const third = (await refresh(second)).body;
+        expect((await refresh(first)).status).toBe(401);
+        expect((await refresh(third.refreshToken)).status).toBe(401);
+        expect((await new Client(server.url, third).once('me')).status).toBe(401);
+    });
+
+    it('refuses an expired access token, on a public route too', async () => {
+        const diner = await server.member();
+        expect((await diner.once('me')).status).toBe(200);
+        await server.advanceClock(15 * 60);
+        expect((await diner.once('me')).status).toBe(401);
+        expect((await diner.once('campaign')).status).toBe(401);
+        expect((await diner.try('me')).status).toBe(200);
+    });
+
+    it('takes neither kind of token for the other', async () => {
+        const {accessToken, refreshToken} = (await server.member()).signedIn;
+        expect((await refresh(accessToken)).status).toBe(401);
+        expect((await new Client(server.url, {accessToken: refreshToken}).once('me')).status).toBe(401);
+    });
+
+    it('ends access at sign-out', async () => {
+        const diner = await server.member();
+        expect((await diner.try('logout', {body: diner.signedIn})).status).toBe(204);
+        expect(await diner.refusal('me')).toBe('unauthorized');
+    });
+
+    it("ends a demoted admin's access at once", async () => {
+        const admin = await server.newAdmin();
+        await admin.call('campaigns');
+        await server.rows(`UPDATE member SET role = 'member' WHERE id = $1`, [admin.member.id]);
+        expect(await admin.refusal('campaigns')).toBe('forbidden');
+    });
+
+    it('edits the display name and language alone', async () => {
+        const diner = await server.member();
+        const edited = await diner.call('editMe', {body: {displayName: ' 阿美 ', keys: 50}});
+        expect(edited).toMatchObject({displayName: '阿美', keys: 3, language: 'zh-TW'});
+        expect(await diner.call('editMe', {body: {language: 'en'}})).toMatchObject({
+            displayName: '阿美',
+            language: 'en',
+        });
+    });
+
+    it('changes a password and signs other phones out', async () => {
+        const diner = await server.member();
+        const otherPhone = new Client(server.url, (await login(diner.member.email)).body);
+        const wrong = await diner.try('changePassword', {body: {currentPassword: 'guess', password: 'a new one!'}});
+        expect(wrong.body.error.fields).toEqual({currentPassword: 'wrong_password'});
+        await diner.call('changePassword', {body: {currentPassword: password, password: 'a new one!'}});
+        expect(await diner.refusal('me')).toBeUndefined();
+        expect(await otherPhone.refusal('me')).toBe('unauthorized');
+        expect((await login(diner.member.email, 'a new one!')).status).toBe(200);
+    });
+
+    it("takes an admin's reset code once, and not after half an hour", async () => {
+        const diner = await server.member();
+        const {email} = diner.member;
+        const issue = async () => (await (await server.admin()).call('issueResetCode', {body: {email}})).code;
+        const reset = code => server.guest.refusal('resetPassword', {body: {email, code, password: 'a new one!'}});
+
+        const stale = await issue();
+        await server.advanceClock(30 * 60);
+        expect(await reset(stale)).toBe('bad_reset_code');
+
+        const code = (await issue()).toLowerCase();
+        expect((await Promise.all([reset(code), reset(code)])).sort()).toEqual(['bad_reset_code', undefined]);
+        expect(await diner.refusal('me')).toBe('unauthorized');
+        expect((await login(email, 'a new one!')).status).toBe(200);
+    });
+});
+
+describe('sign-in limits', () => {
+    const server = testServer({env: {RATE_LIMITS: 'on', TRUST_PROXY: '127.0.0.1'}});
+    const login = (email, typed, address = '203.0.113.1') =>
+        server.guest.try('login', {body: {email, password: typed}, headers: {'x-forwarded-for': address}});
+
+    it('stops guessing from one address for a quarter of an hour, and nobody else', async () => {
+        const [{member}, neighbour] = [await server.member(), await server.member()];
+        const guesses = await Promise.all(Array.from({length: 14}, () => login(member.email, 'a guess')));
+        expect(guesses.filter(reply => reply.status === 401)).toHaveLength(10);
+
+        const refused = await login(member.email, password);
+        expect(refused.status).toBe(429);
+        expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
+        expect((await login(member.email, password, '203.0.113.2')).status).toBe(200);
+        expect((await login(neighbour.member.email, password)).status).toBe(200);
+
+        await server.advanceClock(15 * 60);
+        expect((await login(member.email, password)).status).toBe(200);
+    });
+
+    it('does not count sign-ins that succeed', async () => {
+        const {member} = await server.member();
+        for (let turn = 0; turn < 12; turn++) {
+            expect((await login(member.email, password)).status).toBe(200);
+        }
+    });
+});

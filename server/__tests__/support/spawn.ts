@@ -1,0 +1,68 @@
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {renameSync} from 'node:fs';
+import path from 'node:path';
+
+import {World} from './client';
+
+const root = path.join(__dirname, '../../..');
+const cli = path.join(root, 'dist/cli.js');
+
+let built = false;
+
+/** Builds the command line from the sources as they are now. The rename keeps parallel test files from half a file. */
+export function builtCli() {
+    if (!built) {
+        const draft = `${cli}.${process.pid}`;
+        const script = "require('./scripts/buildServer').buildServer(process.argv[1])";
+        execFileSync(process.execPath, ['-e', script, draft], {cwd: root});
+        renameSync(draft, cli);
+        built = true;
+    }
+    return cli;
+}
+
+function launch(args, env) {
+    const child = spawn(process.execPath, [builtCli(), ...args], {env: {...process.env, DATABASE_URL: '', ...env}});
+    const running = {child, output: '', exited: once(child, 'close')};
+    for (const stream of [child.stdout, child.stderr]) {
+        stream.setEncoding('utf8').on('data', text => {
+            running.output += text;
+            child.emit('output');
+        });
+    }
+    return running;
+}
+
+/** Runs a command to its end. */
+export async function runCommand(args, env = {}) {
+    const running = launch(args, env);
+    const [exitCode] = await running.exited;
+    return {exitCode, output: running.output};
+}
+
+/** Starts a command that serves, on a free port unless the arguments name one, and waits for its address. */
+export async function spawnServer([command, ...args], env = {}) {
+    const running = launch([command, '--port', '0', ...args], env);
+    const url = await new Promise((resolve, reject) => {
+        running.child.on('output', function findAddress() {
+            const address = /http:\/\/127\.0\.0\.1:\d+/.exec(running.output)?.[0];
+            if (address) {
+                running.child.off('output', findAddress);
+                resolve(address);
+            }
+        });
+        running.exited.then(() => reject(new Error(`The server ended:\n${running.output}`)));
+    });
+    return Object.assign(new World(url), {
+        output: () => running.output,
+        async stop(signal = 'SIGKILL') {
+            running.child.kill(signal);
+            return (await running.exited)[0];
+        },
+    });
+}
+
+export function spawnStandin(args = [], env = {}) {
+    return spawnServer(['standin', ...args], env);
+}

@@ -1,0 +1,93 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import staticFiles from '@fastify/static';
+import {serverTimeHeader} from '@restaurant-discount/contract';
+import fastify, {type FastifyInstance, LogController} from 'fastify';
+
+import {routeGroups} from './routes';
+import {Api} from './routes/Api';
+import {answerFailure} from './routes/failures';
+import type {Context} from './utils/context';
+import {loggerOptions, type LogStream} from './utils/logging';
+import {Refusal} from './utils/refusals';
+
+export interface AppOptions {
+    /** The built browser preview, served at `/`. */
+    previewFolder?: string;
+    logStream?: LogStream;
+    /** Adds hooks and routes ahead of the API's own. */
+    extend?: (app: FastifyInstance) => void;
+}
+
+const bodyBytes = 512 * 1024;
+
+/** For one address and instance. It is high, because a carrier puts many diners behind one address. */
+const callsAMinute = 30_000;
+
+/** Builds the server without listening. */
+export async function buildApp(ctx: Context, options: AppOptions = {}): Promise<FastifyInstance> {
+    const app = fastify({
+        logger: loggerOptions(ctx.settings, options.logStream),
+        logController: new LogController({disableRequestLogging: true}),
+        trustProxy: ctx.settings.trustProxy ?? false,
+        bodyLimit: bodyBytes,
+        requestTimeout: 120_000,
+        return503OnClosing: false,
+        frameworkErrors: answerFailure,
+    });
+    app.decorateRequest('caller');
+    app.setErrorHandler(answerFailure);
+    app.setNotFoundHandler(async () => {
+        throw new Refusal('not_found');
+    });
+    acceptEmptyJson(app);
+
+    app.addHook('onSend', (_request, reply, payload, done) => {
+        reply.header(serverTimeHeader, ctx.clock().toISOString());
+        if (!reply.hasHeader('cache-control')) {
+            reply.header('cache-control', 'no-store');
+        }
+        done(null, payload);
+    });
+    app.addHook('onResponse', (request, reply, done) => {
+        request.log.info({req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime)}, 'answered');
+        done();
+    });
+
+    await app.register(helmet, {
+        contentSecurityPolicy: {
+            directives: {
+                imgSrc: ["'self'", 'https:', 'data:', 'blob:'],
+                connectSrc: ["'self'", 'data:', 'blob:'],
+                upgradeInsecureRequests: null,
+            },
+        },
+    });
+    await app.register(compress, {threshold: 4096, encodings: ['gzip'], globalDecompression: false});
+    if (ctx.settings.rateLimits) {
+        await app.register(rateLimit, {
+            max: callsAMinute,
+            timeWindow: 60_000,
+            errorResponseBuilder: (_request, {ttl}) =>
+                new Refusal('rate_limited', {retryAfterSeconds: Math.ceil(ttl / 1000)}),
+        });
+    }
+
+    options.extend?.(app);
+    const api = new Api(app, ctx);
+    routeGroups.forEach(serveGroup => serveGroup(api));
+    if (options.previewFolder) {
+        await app.register(staticFiles, {root: options.previewFolder});
+    }
+    return app;
+}
+
+/** Many clients send the JSON content type with no body, which Fastify would refuse. */
+function acceptEmptyJson(app: FastifyInstance): void {
+    const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
+        body === '' ? done(null) : parseJson(request, body, done),
+    );
+}

@@ -1,0 +1,3 @@
+import {Command} from 'commander';
+
+export const importAddressesCommand = new Command('import-addresses');

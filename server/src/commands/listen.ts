@@ -1,0 +1,34 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+import {type AppOptions, buildApp} from '../app';
+import type {Context} from '../utils/context';
+import {OperatorError} from '../utils/refusals';
+
+/** The build puts the preview beside the bundled server. */
+const previewFolder = path.join(__dirname, 'preview');
+
+/** How long calls in flight may take to finish once the server is told to stop. */
+const drainMs = 10_000;
+
+/** Serves until a signal arrives, then finishes the calls in flight and closes the database. Returns the address. */
+export async function listen(
+    ctx: Context,
+    place: {host: string; port: number},
+    options: AppOptions = {},
+): Promise<string> {
+    const app = await buildApp(ctx, {...options, previewFolder: existsSync(previewFolder) ? previewFolder : undefined});
+    const stop = async (): Promise<void> => {
+        setTimeout(() => app.server.closeAllConnections(), drainMs).unref();
+        await app.close();
+        await ctx.db.close();
+    };
+    try {
+        const address = await app.listen({host: place.host, port: place.port});
+        process.once('SIGINT', stop).once('SIGTERM', stop);
+        return address;
+    } catch (error) {
+        await stop();
+        throw new OperatorError(`Cannot listen on ${place.host}:${place.port}: ${(error as Error).message}`);
+    }
+}

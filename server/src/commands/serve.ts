@@ -1,0 +1,16 @@
+import {Command} from 'commander';
+
+import {openStoredContext} from '../utils/openContext';
+import {readSettings} from '../utils/settings';
+import {listen} from './listen';
+import {dataOption, portOption} from './options';
+
+export const serveCommand = new Command('serve')
+    .description('run the backend: on PostgreSQL when DATABASE_URL is set, otherwise on the embedded database')
+    .addOption(portOption())
+    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .addOption(dataOption())
+    .action(async (options: {port: number; host: string; data: string}) => {
+        const ctx = await openStoredContext(readSettings(process.env), options.data);
+        console.error(`Restaurant Discount is serving at ${await listen(ctx, options)}`);
+    });

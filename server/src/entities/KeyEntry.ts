@@ -1,0 +1,24 @@
+import type {KeyReason} from '@restaurant-discount/contract';
+import {Column, Entity, PrimaryGeneratedColumn} from 'typeorm';
+
+/** One line of a member's key ledger. */
+@Entity('key_entry')
+export class KeyEntry {
+    @PrimaryGeneratedColumn('identity', {type: 'bigint', generatedIdentity: 'BY DEFAULT'})
+    id!: string;
+
+    @Column('bigint')
+    memberId!: string;
+
+    @Column('text')
+    reason!: KeyReason;
+
+    @Column('integer')
+    change!: number;
+
+    @Column('integer')
+    balance!: number;
+
+    @Column('timestamptz')
+    createdAt!: Date;
+}

@@ -1,0 +1,34 @@
+import type {Language, Role} from '@restaurant-discount/contract';
+import {Column, Entity, PrimaryGeneratedColumn} from 'typeorm';
+
+@Entity('member')
+export class Member {
+    @PrimaryGeneratedColumn('identity', {type: 'bigint', generatedIdentity: 'BY DEFAULT'})
+    id!: string;
+
+    @Column('text')
+    email!: string;
+
+    @Column('text')
+    passwordHash!: string;
+
+    @Column('text')
+    displayName!: string;
+
+    @Column('text')
+    role!: Role;
+
+    /** Always the sum of the key ledger. */
+    @Column('integer')
+    keys!: number;
+
+    @Column('text')
+    language!: Language;
+
+    /** The uses that had a campaign. */
+    @Column('integer')
+    mealsDonated!: number;
+
+    @Column('timestamptz')
+    createdAt!: Date;
+}

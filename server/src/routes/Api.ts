@@ -1,0 +1,86 @@
+import {checkInput, type Parsed, problem, type Reply, type Route} from '@restaurant-discount/contract';
+import type {FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions} from 'fastify';
+import type {GenericSchema} from 'valibot';
+
+import {identify} from '../services/accounts/sessions';
+import type {Caller, Context} from '../utils/context';
+import {invalid, Refusal} from '../utils/refusals';
+
+declare module 'fastify' {
+    interface FastifyRequest {
+        caller: Caller | undefined;
+    }
+}
+
+/** A request that has passed its route's access rule and schemas. */
+export interface Call<R extends Route> {
+    caller: R['access'] extends 'member' | 'admin' ? Caller : Caller | undefined;
+    params: Parsed<R, 'params'>;
+    query: Parsed<R, 'query'>;
+    body: Parsed<R, 'body'>;
+    idempotencyKey: string | undefined;
+    request: FastifyRequest;
+    reply: FastifyReply;
+}
+
+type Handler<R extends Route> = (call: Call<R>) => Promise<Reply<R> | Buffer | FastifyReply>;
+
+function parse(schema: GenericSchema | undefined, input: unknown, refuse: typeof invalid = invalid): unknown {
+    const result = schema && checkInput(schema, input ?? {});
+    if (result?.fields) {
+        throw refuse(result.fields);
+    }
+    return result?.value;
+}
+
+function idempotencyKeyOf(request: FastifyRequest): string | undefined {
+    const key = request.headers['idempotency-key'];
+    const max = 255;
+    if (typeof key === 'string' && key.length > max) {
+        throw invalid({'Idempotency-Key': problem('too_long', max)});
+    }
+    return key ? String(key) : undefined;
+}
+
+/** Serves the contract's routes. Access and validation come from the contract, so no route can forget them. */
+export class Api {
+    constructor(
+        readonly app: FastifyInstance,
+        readonly ctx: Context,
+    ) {}
+
+    serve<R extends Route>(route: R, handle: Handler<R>, options: RouteShorthandOptions = {}): void {
+        this.app.route({
+            ...options,
+            method: route.method,
+            url: route.path,
+            // After the rate limit, and before a stranger's body is read.
+            preParsing: async request => {
+                request.caller = await this.admit(route, request.headers.authorization);
+            },
+            handler: async (request, reply) => {
+                const call = {
+                    caller: request.caller,
+                    params: parse(route.params, request.params, () => new Refusal('not_found')),
+                    query: parse(route.query, request.query),
+                    body: parse(route.body, request.body),
+                    idempotencyKey: route.idempotent && idempotencyKeyOf(request),
+                    request,
+                    reply: reply.code(route.status ?? 200),
+                };
+                return handle(call as Call<R>);
+            },
+        });
+    }
+
+    private async admit({access}: Route, authorization: string | undefined): Promise<Caller | undefined> {
+        if (access === 'open' || (access === 'public' && !authorization)) {
+            return undefined;
+        }
+        const caller = await identify(this.ctx, /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1]);
+        if (access === 'admin' && caller.role !== 'admin') {
+            throw new Refusal('forbidden');
+        }
+        return caller;
+    }
+}

@@ -1,0 +1,33 @@
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+
+import {isOutage, lostItsMember} from '../utils/database/failures';
+import {Refusal} from '../utils/refusals';
+
+function refusalFor(error: FastifyError): Refusal {
+    if (error instanceof Refusal) {
+        return error;
+    }
+    if (lostItsMember(error)) {
+        return new Refusal('unauthorized');
+    }
+    if (error.statusCode === 413) {
+        return new Refusal('too_large');
+    }
+    if (error.statusCode && error.statusCode < 500) {
+        // Fastify could not read the address or the body. Its own words may quote the body, so they are not passed on.
+        return new Refusal('invalid', {}, 'The request could not be read. Send a valid address, and a body as JSON.');
+    }
+    return new Refusal(isOutage(error) ? 'service_unavailable' : 'server_error');
+}
+
+/** The one error handler. */
+export function answerFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+    const {status, body, details} = refusalFor(error);
+    if (status >= 500) {
+        request.log.error({err: error}, 'request failed');
+    }
+    if (details.retryAfterSeconds) {
+        reply.header('retry-after', details.retryAfterSeconds);
+    }
+    reply.code(status).type('application/json').send(body);
+}

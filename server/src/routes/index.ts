@@ -1,0 +1,21 @@
+import {serveAccounts} from './accounts';
+import {serveCampaigns} from './campaigns';
+import {serveCards} from './cards';
+import {serveOffers} from './offers';
+import {servePhotos} from './photos';
+import {serveRedemptions} from './redemptions';
+import {serveRestaurants} from './restaurants';
+import {serveReviews} from './reviews';
+import {serveService} from './service';
+
+export const routeGroups = [
+    serveService,
+    serveAccounts,
+    serveRestaurants,
+    serveOffers,
+    serveRedemptions,
+    serveReviews,
+    servePhotos,
+    serveCards,
+    serveCampaigns,
+];

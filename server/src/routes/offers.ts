@@ -1,0 +1,3 @@
+import type {Api} from './Api';
+
+export function serveOffers(_api: Api): void {}

@@ -1,0 +1,3 @@
+import type {Api} from './Api';
+
+export function serveRedemptions(_api: Api): void {}

@@ -1,0 +1,20 @@
+import {routes} from '@restaurant-discount/contract';
+
+import {openApiDocument} from '../utils/openApi';
+import type {Api} from './Api';
+
+export function serveService(api: Api): void {
+    const {db, clock, settings} = api.ctx;
+
+    api.serve(routes.health, async () => {
+        await db.rows('SELECT 1');
+        return {status: 'ok' as const, serverTime: clock().toISOString()};
+    });
+    api.serve(routes.operator, async () => ({
+        contact: settings.contact ?? null,
+        privacyUrl: settings.privacyUrl ?? null,
+        demo: settings.demo,
+    }));
+    let document: Record<string, unknown> | undefined;
+    api.serve(routes.openApi, async () => (document ??= openApiDocument()));
+}

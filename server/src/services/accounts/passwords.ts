@@ -1,0 +1,98 @@
+import {
+    type Parsed,
+    problem,
+    type Reply,
+    resetCodeLength,
+    type Routes,
+    type SignedIn,
+} from '@restaurant-discount/contract';
+
+import {Member} from '../../entities/Member';
+import {ResetCode} from '../../entities/ResetCode';
+import {addSeconds} from '../../utils/clock';
+import type {Caller, Context} from '../../utils/context';
+import type {Sql} from '../../utils/database/Database';
+import {digest, hashPassword, passwordMatches} from '../../utils/hashing';
+import {randomCode} from '../../utils/random';
+import {found, invalid, Refusal} from '../../utils/refusals';
+import {throttle} from '../throttle';
+import {findMember, ownRow} from './members';
+import {startSession} from './sessions';
+
+const resetCodeSeconds = 30 * 60;
+
+export async function signIn(
+    ctx: Context,
+    {email, password}: Parsed<Routes['login'], 'body'>,
+    address: string,
+): Promise<SignedIn> {
+    await throttle(ctx, 'signInFromAddress', address);
+    // The tight limit is tied to the address, so that one stranger cannot lock a member out.
+    const counted = [
+        await throttle(ctx, 'signInToAccountFromAddress', `${address} ${email}`),
+        await throttle(ctx, 'signInToAccount', email),
+    ];
+    const member = await findMember(ctx, email);
+    if (!member) {
+        // An unknown e-mail takes as long as a wrong password.
+        await hashPassword(password);
+    }
+    if (!member || !(await passwordMatches(member.passwordHash, password))) {
+        throw new Refusal('bad_credentials');
+    }
+    await Promise.all(counted.map(forgive => forgive()));
+    return startSession(ctx, member);
+}
+
+/** Sets a password, and ends the reset code and every sign-in but the one kept. */
+async function replacePassword(sql: Sql, memberId: string, passwordHash: string, keptSession?: string): Promise<void> {
+    await sql.manager.update(Member, {id: memberId}, {passwordHash});
+    await sql.manager.delete(ResetCode, {memberId});
+    await sql.rows('DELETE FROM session WHERE "memberId" = $1 AND id IS DISTINCT FROM $2', [memberId, keptSession]);
+}
+
+export async function changePassword(
+    ctx: Context,
+    caller: Caller,
+    input: Parsed<Routes['changePassword'], 'body'>,
+): Promise<void> {
+    await throttle(ctx, 'changePassword', caller.id);
+    const member = ownRow(await ctx.db.manager.findBy(Member, {id: caller.id}));
+    if (!(await passwordMatches(member.passwordHash, input.currentPassword))) {
+        throw invalid({currentPassword: problem('wrong_password')});
+    }
+    const passwordHash = await hashPassword(input.password);
+    await ctx.db.transaction(sql => replacePassword(sql, member.id, passwordHash, caller.sessionId));
+}
+
+export async function issueResetCode(ctx: Context, email: string): Promise<Reply<Routes['issueResetCode']>> {
+    const member = found(await findMember(ctx, email));
+    const code = randomCode(resetCodeLength);
+    const expiresAt = addSeconds(ctx.clock(), resetCodeSeconds);
+    await ctx.db.manager.upsert(ResetCode, {memberId: member.id, digest: digest(ctx.keyring, code), expiresAt}, [
+        'memberId',
+    ]);
+    return {code, displayName: member.displayName, expiresAt: expiresAt.toISOString()};
+}
+
+export async function resetPassword(
+    ctx: Context,
+    input: Parsed<Routes['resetPassword'], 'body'>,
+    address: string,
+): Promise<SignedIn> {
+    await throttle(ctx, 'signInFromAddress', address);
+    await throttle(ctx, 'resetPassword', input.email);
+    const passwordHash = await hashPassword(input.password);
+    return ctx.db.transaction(async sql => {
+        const [member] = await sql.rows<Member>(
+            `SELECT m.* FROM member m JOIN reset_code c ON c."memberId" = m.id
+             WHERE m.email = $1 AND c.digest = $2 AND c."expiresAt" > $3 FOR NO KEY UPDATE`,
+            [input.email, digest(ctx.keyring, input.code), ctx.clock()],
+        );
+        if (!member) {
+            throw new Refusal('bad_reset_code');
+        }
+        await replacePassword(sql, member.id, passwordHash);
+        return startSession(ctx, member, sql);
+    });
+}

@@ -1,0 +1,89 @@
+import {randomUUID} from 'node:crypto';
+
+import type {SignedIn, Tokens} from '@restaurant-discount/contract';
+import {LRUCache} from 'lru-cache';
+
+import type {Member} from '../../entities/Member';
+import {Session} from '../../entities/Session';
+import {toMemberView} from '../../factories/members';
+import {addSeconds} from '../../utils/clock';
+import type {Caller, Context} from '../../utils/context';
+import type {Sql} from '../../utils/database/Database';
+import {Refusal} from '../../utils/refusals';
+import {readToken, signToken} from '../../utils/tokens';
+
+const accessSeconds = 15 * 60;
+const idleSeconds = 180 * 24 * 60 * 60;
+
+interface Claims {
+    sid: string;
+    generation: number;
+}
+
+/** Tokens whose signature has been checked. An entry is of use only where its session exists. */
+const checkedTokens = new LRUCache<string, Claims & {exp: number}>({max: 20_000});
+
+async function issueTokens({keyring, clock}: Context, memberId: string, {sid, generation}: Claims): Promise<Tokens> {
+    const [accessToken, refreshToken] = await Promise.all([
+        signToken(keyring, 'access', {sub: memberId, sid}, addSeconds(clock(), accessSeconds)),
+        signToken(keyring, 'refresh', {sid, generation}, addSeconds(clock(), idleSeconds)),
+    ]);
+    return {accessToken, refreshToken};
+}
+
+export async function startSession(ctx: Context, member: Member, sql: Sql = ctx.db): Promise<SignedIn> {
+    const sid = randomUUID();
+    const expiresAt = addSeconds(ctx.clock(), idleSeconds);
+    await sql.manager.insert(Session, {id: sid, memberId: member.id, generation: 0, expiresAt});
+    return {...(await issueTokens(ctx, member.id, {sid, generation: 0})), member: toMemberView(member)};
+}
+
+/** A token stays good until its successor is used, so a lost reply signs nobody out. Later use ends the chain. */
+export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
+    const claims = await readToken<Claims>(ctx.keyring, 'refresh', refreshToken, ctx.clock());
+    if (!claims) {
+        throw new Refusal('unauthorized');
+    }
+    const [session] = await ctx.db.rows<Session>(
+        'UPDATE session SET generation = $2, "expiresAt" = $3 WHERE id = $1 AND generation <= $2 RETURNING *',
+        [claims.sid, claims.generation, addSeconds(ctx.clock(), idleSeconds)],
+    );
+    if (!session) {
+        await ctx.db.manager.delete(Session, {id: claims.sid});
+        throw new Refusal('unauthorized');
+    }
+    return issueTokens(ctx, session.memberId, {sid: session.id, generation: session.generation + 1});
+}
+
+export async function endSession(ctx: Context, refreshToken: string): Promise<void> {
+    const claims = await readToken<Claims>(ctx.keyring, 'refresh', refreshToken, ctx.clock());
+    if (claims) {
+        await ctx.db.manager.delete(Session, {id: claims.sid});
+    }
+}
+
+async function sessionIdOf(ctx: Context, accessToken: string): Promise<string | undefined> {
+    const now = ctx.clock();
+    let claims = checkedTokens.get(accessToken);
+    if (!claims) {
+        claims = await readToken<Claims>(ctx.keyring, 'access', accessToken, now);
+        checkedTokens.set(accessToken, claims);
+    }
+    return claims && now.getTime() < claims.exp * 1000 ? claims.sid : undefined;
+}
+
+/** Reads the member on every call, so that a deleted, demoted or signed-out account loses access at once. */
+export async function identify(ctx: Context, accessToken: string | undefined): Promise<Caller> {
+    const sessionId = accessToken && (await sessionIdOf(ctx, accessToken));
+    const [caller] = sessionId
+        ? await ctx.db.rows<Caller>(
+              `SELECT m.id, m.role, s.id AS "sessionId"
+               FROM session s JOIN member m ON m.id = s."memberId" WHERE s.id = $1`,
+              [sessionId],
+          )
+        : [];
+    if (!caller) {
+        throw new Refusal('unauthorized');
+    }
+    return caller;
+}

@@ -1,0 +1,51 @@
+import {addSeconds} from '../utils/clock';
+import type {Context} from '../utils/context';
+import {digest} from '../utils/hashing';
+import {Refusal} from '../utils/refusals';
+
+const quarterHour = 15 * 60;
+const hour = 60 * 60;
+
+/** Limits by address are high, because a carrier puts many diners behind one. */
+const throttles = {
+    signInFromAddress: {tries: 3000, seconds: quarterHour},
+    signInToAccountFromAddress: {tries: 10, seconds: quarterHour},
+    signInToAccount: {tries: 100, seconds: quarterHour},
+    registerFromAddress: {tries: 600, seconds: hour},
+    resetPassword: {tries: 10, seconds: quarterHour},
+    changePassword: {tries: 10, seconds: quarterHour},
+    activateCard: {tries: 10, seconds: quarterHour},
+    uploadPhoto: {tries: 200, seconds: hour},
+    writeReview: {tries: 120, seconds: hour},
+    reportReview: {tries: 60, seconds: hour},
+} as const;
+
+/** Takes back a try that succeeded, where only failures are limited. */
+type Forgive = () => Promise<void>;
+
+/**
+ * Counts a try, and refuses it past its limit. The count is in the database, so that every instance shares it, and is
+ * taken before the work, so that simultaneous tries cannot slip past. Call it outside any transaction.
+ */
+export async function throttle(ctx: Context, kind: keyof typeof throttles, subject: string): Promise<Forgive> {
+    if (!ctx.settings.rateLimits) {
+        return async () => {};
+    }
+    const {tries, seconds} = throttles[kind];
+    const key = digest(ctx.keyring, `${kind} ${subject}`);
+    const now = ctx.clock();
+    const [attempt] = await ctx.db.rows<{count: number; expiresAt: Date}>(
+        `INSERT INTO attempt AS a VALUES ($1, 1, $3)
+         ON CONFLICT (key) DO UPDATE SET
+             count = CASE WHEN a."expiresAt" > $2 THEN a.count + 1 ELSE 1 END,
+             "expiresAt" = CASE WHEN a."expiresAt" > $2 THEN a."expiresAt" ELSE $3 END
+         RETURNING count, "expiresAt"`,
+        [key, now, addSeconds(now, seconds)],
+    );
+    if (attempt && attempt.count > tries) {
+        throw new Refusal('rate_limited', {retryAfterSeconds: Math.ceil((+attempt.expiresAt - +now) / 1000)});
+    }
+    return async () => {
+        await ctx.db.rows('UPDATE attempt SET count = count - 1 WHERE key = $1 AND count > 0', [key]);
+    };
+}

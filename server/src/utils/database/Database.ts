@@ -1,0 +1,105 @@
+import pg from 'pg';
+import {DataSource, type EntityManager, MigrationExecutor} from 'typeorm';
+
+import {entities} from '../../entities';
+import {migrations} from '../../migrations';
+import type {Engine} from './engines';
+import {isDeadlock} from './failures';
+
+/** The database, or one transaction on it. */
+export interface Sql {
+    /** TypeORM, for plain reads and writes of entities. */
+    readonly manager: EntityManager;
+    /** Runs a statement, prepared once a connection. So its text must be fixed, with every value a parameter. */
+    rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+}
+
+/** Any number will do, as long as every instance uses the same one. */
+const migrationLock = 7_310_001;
+const deadlockTries = 3;
+
+const statementNames = new Map<string, string>();
+
+async function runPrepared<Row>(client: pg.PoolClient, text: string, values?: unknown[]): Promise<Row[]> {
+    let name = statementNames.get(text);
+    if (!name) {
+        name = `s${statementNames.size}`;
+        statementNames.set(text, name);
+    }
+    return (await client.query({name, text, values})).rows;
+}
+
+/** A day stays YYYY-MM-DD text. `pg` would make it a Date in the server's own time zone. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, text => text);
+
+export class Database implements Sql {
+    readonly manager: EntityManager;
+    readonly embedded: boolean;
+    private readonly pool: pg.Pool;
+
+    private constructor(
+        private readonly source: DataSource,
+        private readonly engine: Engine,
+    ) {
+        this.manager = source.manager;
+        this.embedded = engine.embedded;
+        this.pool = (source.driver as unknown as {master: pg.Pool}).master;
+    }
+
+    /** Connects, and brings the schema up to date. */
+    static async open(engine: Engine): Promise<Database> {
+        const source = new DataSource({
+            type: 'postgres',
+            driver: pg,
+            extra: {...engine.pool, types},
+            entities,
+            migrations,
+            installExtensions: false,
+        });
+        const db = new Database(await source.initialize(), engine);
+        await db.migrate();
+        return db;
+    }
+
+    async rows<Row>(text: string, values?: unknown[]): Promise<Row[]> {
+        const client = await this.pool.connect();
+        // A lost connection fails the query too. Unheard, its event would end the process.
+        const ignore = (): void => {};
+        client.on('error', ignore);
+        try {
+            return await runPrepared<Row>(client, text, values);
+        } finally {
+            client.off('error', ignore).release();
+        }
+    }
+
+    /** Runs work in one transaction. Use only the `sql` given: on the embedded database anything else waits for ever. */
+    async transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+        for (let tries = 1; ; tries++) {
+            try {
+                return await this.source.transaction(async manager => {
+                    const client: pg.PoolClient = await manager.queryRunner?.connect();
+                    return work({manager, rows: (text, values) => runPrepared(client, text, values)});
+                });
+            } catch (error) {
+                if (!isDeadlock(error) || tries === deadlockTries) {
+                    throw error;
+                }
+            }
+        }
+    }
+
+    async close(): Promise<void> {
+        await this.source.destroy();
+        await this.engine.close();
+    }
+
+    /** Instances that start together take turns, and the later ones find nothing to do. */
+    private async migrate(): Promise<void> {
+        await this.transaction(async sql => {
+            await sql.rows('SELECT pg_advisory_xact_lock($1)', [migrationLock]);
+            await new MigrationExecutor(this.source, sql.manager.queryRunner).executePendingMigrations();
+        });
+    }
+}

@@ -1,0 +1,33 @@
+interface Failure {
+    code?: string;
+    constraint?: string;
+    message?: string;
+}
+
+const failureOf = (error: unknown): Failure => error ?? {};
+
+/** Whether a statement broke the named unique, check or foreign-key constraint. */
+export function violates(error: unknown, constraint: string): boolean {
+    return failureOf(error).constraint === constraint;
+}
+
+/** A write that names a member whose account was deleted while the call ran. */
+export function lostItsMember(error: unknown): boolean {
+    const {code, constraint} = failureOf(error);
+    return code === '23503' && constraint?.endsWith('_memberId_fkey') === true;
+}
+
+export function isDeadlock(error: unknown): boolean {
+    return failureOf(error).code === '40P01';
+}
+
+/** The database is down, restarting, full of connections or too slow to answer. */
+export function isOutage(error: unknown): boolean {
+    const {code = '', message = ''} = failureOf(error);
+    return (
+        /^(08|53|57|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/.test(code) ||
+        /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered|Query runner already)/.test(
+            message,
+        )
+    );
+}

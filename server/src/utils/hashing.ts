@@ -1,0 +1,30 @@
+import {createHmac} from 'node:crypto';
+
+import {hash, verify} from '@node-rs/argon2';
+
+import type {Keyring} from './keyring';
+
+/** OWASP's least costs for argon2id, which is the library's default algorithm. */
+export const argonCosts = {memoryCost: 19_456, timeCost: 2, parallelism: 1} as const;
+
+export function hashPassword(password: string): Promise<string> {
+    return hash(password, argonCosts);
+}
+
+export function passwordMatches(passwordHash: string, password: string): Promise<boolean> {
+    return verify(passwordHash, password);
+}
+
+/** There are only 10,000 PINs, so the hash is keyed: a copy of the database alone reveals none. */
+export function hashPin(keyring: Keyring, pin: string): Promise<string> {
+    return hash(pin, {...argonCosts, secret: keyring.pins});
+}
+
+export function pinMatches(keyring: Keyring, pinHash: string, pin: string): Promise<boolean> {
+    return verify(pinHash, pin, {secret: keyring.pins});
+}
+
+/** A keyed digest, for a value that must be recognised but not stored. */
+export function digest(keyring: Keyring, text: string): string {
+    return createHmac('sha256', keyring.digests).update(text).digest('base64url');
+}

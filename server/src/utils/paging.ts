@@ -1,0 +1,41 @@
+import {listLimits, type Page, plainString, problem} from '@restaurant-discount/contract';
+import * as v from 'valibot';
+
+import {invalid} from './refusals';
+
+/** A page's query reads one row more than it shows, to learn whether another page follows. */
+export const pageRows = listLimits.page + 1;
+
+/** A text within a cursor. */
+export const cursorText = plainString(2000);
+
+/** The sort values of the last row of the page before, or undefined for the first page. */
+export function readCursor<Schema extends v.GenericSchema>(
+    schema: Schema,
+    after: string | undefined,
+): v.InferOutput<Schema> | undefined {
+    if (after === undefined) {
+        return undefined;
+    }
+    const decoded = Buffer.from(after, 'base64url').toString();
+    const result = v.safeParse(v.pipe(v.string(), v.parseJson()), decoded);
+    const cursor = result.success ? v.safeParse(schema, result.output) : result;
+    if (!cursor.success) {
+        throw invalid({after: problem('bad_cursor')});
+    }
+    return cursor.output;
+}
+
+export function toPage<Row, Item>(
+    rows: Row[],
+    toItem: (row: Row) => Item,
+    cursorOf: (row: Row) => unknown,
+    size: number = listLimits.page,
+): Page<Item> {
+    const shown = rows.slice(0, size);
+    const last = rows.length > size ? shown.at(-1) : undefined;
+    return {
+        items: shown.map(row => toItem(row)),
+        next: last === undefined ? undefined : Buffer.from(JSON.stringify(cursorOf(last))).toString('base64url'),
+    };
+}

@@ -1,0 +1,60 @@
+import {isHttpsLink} from '@restaurant-discount/contract';
+import * as v from 'valibot';
+
+import {OperatorError} from './refusals';
+
+const onOrOff = v.pipe(
+    v.picklist(['on', 'off'], 'must be on or off'),
+    v.transform(word => word === 'on'),
+);
+
+const environment = v.object({
+    DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
+    DATABASE_POOL_SIZE: v.optional(
+        v.pipe(v.string(), v.regex(/^[1-9]\d{0,2}$/, 'must be 1 to 999'), v.transform(Number)),
+        '10',
+    ),
+    SERVER_SECRET: v.optional(v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters'))),
+    TRUST_PROXY: v.optional(v.string()),
+    RATE_LIMITS: v.optional(onOrOff, 'on'),
+    LOG_LEVEL: v.optional(
+        v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'),
+        'info',
+    ),
+    OPERATOR_CONTACT: v.optional(v.string()),
+    PRIVACY_URL: v.optional(v.pipe(v.string(), v.check(isHttpsLink, 'must be an https link'))),
+});
+
+export interface Settings {
+    databaseUrl?: string;
+    poolSize: number;
+    secret?: string;
+    /** The addresses or ranges of the proxies whose X-Forwarded-For is believed, separated by commas. */
+    trustProxy?: string;
+    rateLimits: boolean;
+    logLevel: 'silent' | 'error' | 'warn' | 'info';
+    contact?: string;
+    privacyUrl?: string;
+    /** The data is fictional, and the app says so. */
+    demo: boolean;
+}
+
+/** Checks the settings once, at start. An empty variable counts as unset. */
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+    const result = v.safeParse(environment, Object.fromEntries(Object.entries(variables).filter(([, value]) => value)));
+    if (!result.success) {
+        throw new OperatorError(result.issues.map(issue => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'));
+    }
+    const set = result.output;
+    return {
+        databaseUrl: set.DATABASE_URL,
+        poolSize: set.DATABASE_POOL_SIZE,
+        secret: set.SERVER_SECRET,
+        trustProxy: set.TRUST_PROXY,
+        rateLimits: set.RATE_LIMITS,
+        logLevel: set.LOG_LEVEL,
+        contact: set.OPERATOR_CONTACT,
+        privacyUrl: set.PRIVACY_URL,
+        demo: false,
+    };
+}

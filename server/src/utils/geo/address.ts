@@ -2,7 +2,7 @@ import {foldNumbers, foldText, withoutNotes} from './addressText';
 import {type District, districts} from './districts';
 import {type Spelling, spellings} from './spellings';
 
-interface Region {
+export interface Region {
     /** The districts that the address may be in: one, those that share a name, a whole city's, or none. */
     candidates: District[];
     /** What follows the city and district. */

@@ -1,0 +1,84 @@
+import {type PinSource, problem} from '@restaurant-discount/contract';
+
+import type {Sql} from '../utils/database/Database';
+import {readAddress, type Region} from '../utils/geo/address';
+import {type District, districtWithCode, type Point} from '../utils/geo/districts';
+import {districtAt, metresBetween} from '../utils/geo/outlines';
+import {platesMeant} from '../utils/geo/plates';
+import {rounded} from '../utils/geo/projection';
+import {invalid} from '../utils/refusals';
+
+export interface Place extends Point {
+    city: string;
+    district: string;
+    pinSource: PinSource;
+}
+
+interface Whereabouts {
+    address: string;
+    lat?: number | null;
+    lng?: number | null;
+}
+
+interface Door extends Point {
+    district: string;
+    plate: string;
+    village: string;
+}
+
+/** Rows this close together are one building that is listed under two villages. */
+const sameBuildingMetres = 100;
+
+function placeIn(district: District, point: Point, pinSource: PinSource): Place {
+    return {city: district.city, district: district.name, ...rounded(point), pinSource};
+}
+
+function districtOfEntered(point: Point): District {
+    const district = districtAt(point);
+    if (!district) {
+        const isSwapped = districtAt({lat: point.lng, lng: point.lat});
+        throw invalid({lat: problem(isSwapped ? 'swapped_coordinates' : 'outside_taiwan')});
+    }
+    return district;
+}
+
+/** The one door that an address names. A plate that exists in two places, with no village to choose by, is none. */
+async function findDoor(sql: Sql, {candidates, street}: Region): Promise<Door | undefined> {
+    const plates = platesMeant(street);
+    if (plates.length === 0) {
+        return undefined;
+    }
+    const doors = await sql.rows<Door>(
+        'SELECT * FROM door WHERE plate = ANY($1) AND district = ANY($2) ORDER BY array_position($1, plate), village',
+        [plates, candidates.map(({code}) => code)],
+    );
+    const likeliest = doors.filter(({plate}) => plate === doors[0]?.plate);
+    const inVillage = likeliest.filter(({village}) => village && street.startsWith(village));
+    const [door, ...others] = inVillage.length > 0 ? inVillage : likeliest;
+    return door && others.every(other => metresBetween(door, other) <= sameBuildingMetres) ? door : undefined;
+}
+
+/** Places a restaurant: at the coordinates entered, else at its door, else at its district's centre. */
+export async function locate(sql: Sql, {address, lat, lng}: Whereabouts): Promise<Place> {
+    const region = readAddress(address);
+    const named = region.candidates.length === 1 ? region.candidates[0] : undefined;
+
+    if (typeof lat === 'number' && typeof lng === 'number') {
+        const underPin = districtOfEntered({lat, lng});
+        return placeIn(named ?? underPin, {lat, lng}, 'entered');
+    }
+    if (typeof lat === 'number' || typeof lng === 'number') {
+        throw invalid({[typeof lat === 'number' ? 'lng' : 'lat']: problem('needs_both_coordinates')});
+    }
+    const door = await findDoor(sql, region);
+    if (door) {
+        return placeIn(districtWithCode(door.district)!, door, 'door');
+    }
+    if (named) {
+        return placeIn(named, named, 'district');
+    }
+    const cities = new Set(region.candidates.map(({city}) => city));
+    throw invalid({
+        address: cities.size > 1 ? problem('ambiguous_district', [...cities].join('、')) : problem('unknown_district'),
+    });
+}

@@ -1,3 +1,44 @@
+import {Readable} from 'node:stream';
+import {createGunzip} from 'node:zlib';
+
+import {routes} from '@restaurant-discount/contract';
+
+import {listRestaurantsForAdmin, readRestaurantForAdmin} from '../services/restaurants/adminViews';
+import {CatalogueCache} from '../services/restaurants/CatalogueCache';
+import {createRestaurant, editRestaurant} from '../services/restaurants/editing';
 import type {Api} from './Api';
 
-export function serveRestaurants(_api: Api): void {}
+function serveCatalogue(api: Api): void {
+    const cache = new CatalogueCache(api.ctx);
+    api.serve(
+        routes.catalogue,
+        async ({request, reply}) => {
+            const {etag, gzipped} = await cache.read();
+            reply.headers({etag, 'cache-control': 'no-cache', vary: 'accept-encoding'});
+            if (request.headers['if-none-match']?.includes(etag.slice('W/'.length))) {
+                return reply.code(304).send();
+            }
+            reply.type('application/json; charset=utf-8');
+            if (/\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(request.headers['accept-encoding'] ?? '')) {
+                return reply.header('content-encoding', 'gzip').send(gzipped);
+            }
+            return reply.send(Readable.from(gzipped).pipe(createGunzip()));
+        },
+        {compress: false},
+    );
+}
+
+export function serveRestaurants(api: Api): void {
+    const {ctx} = api;
+
+    serveCatalogue(api);
+    api.serve(routes.adminRestaurants, ({query}) => listRestaurantsForAdmin(ctx, query));
+    api.serve(routes.adminRestaurant, ({params}) => readRestaurantForAdmin(ctx, params.id));
+    api.serve(routes.createRestaurant, async ({caller, body}) =>
+        readRestaurantForAdmin(ctx, await createRestaurant(ctx, caller, body)),
+    );
+    api.serve(routes.editRestaurant, async ({caller, params, body}) => {
+        await editRestaurant(ctx, caller, params.id, body);
+        return readRestaurantForAdmin(ctx, params.id);
+    });
+}

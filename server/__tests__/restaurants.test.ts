@@ -1,0 +1,75 @@
+import {addDays, taipeiDay} from '@restaurant-discount/contract';
+
+import {engines} from './support/postgres';
+import {testServer} from './support/server';
+
+describe.each(engines)('managing restaurants on %s', engine => {
+    const server = testServer({engine});
+    const edit = async ({id}, body) => (await server.admin()).call('editRestaurant', {id, body});
+
+    it("finds the city, the district and the district's centre", async () => {
+        const saved = await server.restaurant({address: '台中市西區民生路368巷2號'});
+        expect(saved).toMatchObject({city: '臺中市', district: '西區', approximate: true, hasPin: true});
+        expect(saved.lat).toBeCloseTo(24.14, 1);
+        expect(saved.lng).toBeCloseTo(120.66, 1);
+    });
+
+    it('changes only the fields that are sent', async () => {
+        const saved = await server.restaurant({
+            phone: '02-2345-6789',
+            lat: 25.04,
+            lng: 121.54,
+            extraCategories: ['chain'],
+        });
+        const edited = await edit(saved, {name: '阿明麻辣鍋', address: saved.address});
+        expect(edited).toEqual({...saved, name: '阿明麻辣鍋', updatedAt: edited.updatedAt});
+        expect(await edit(saved, {phone: null, category: 'chain'})).toMatchObject({phone: null, extraCategories: []});
+    });
+
+    it('lets an admin correct a pin, and geocodes a new address', async () => {
+        const saved = await server.restaurant();
+        expect(await edit(saved, {lat: 25.04})).toMatchObject({lat: 25.04, lng: saved.lng, approximate: false});
+        expect(await edit(saved, {lat: null, lng: null})).toMatchObject({lat: saved.lat, approximate: true});
+        expect(await edit(saved, {address: '高雄市鹽埕區大勇路1號'})).toMatchObject({
+            city: '高雄市',
+            district: '鹽埕區',
+        });
+    });
+
+    it('takes https links alone', async () => {
+        const {id} = await server.restaurant();
+        const body = {bookingUrl: 'http://example.com', photoUrls: ['data:text/html,hello']};
+        const reply = await (await server.admin()).try('editRestaurant', {id, body});
+        expect(reply.body.error.fields).toEqual({bookingUrl: 'bad_link', photoUrls: 'bad_link'});
+    });
+
+    it('searches names, addresses and offer titles, a page at a time', async () => {
+        const admin = await server.admin();
+        const search = async query => admin.call('adminRestaurants', {query});
+        const branches = [];
+        for (let count = 0; count < 23; count++) {
+            branches.push(await server.restaurant({name: '臺味 Noodles', pin: undefined}));
+        }
+        await server.offer(branches[4], {title: '100% 招待'});
+
+        const first = await search({search: '台味 noodle'});
+        const second = await search({search: '台味 noodle', after: first.next});
+        expect([...first.items, ...second.items].map(item => item.id)).toEqual(branches.map(branch => branch.id));
+        expect(second.next).toBeUndefined();
+        expect((await search({search: '%'})).items.map(item => item.id)).toEqual([branches[4].id]);
+    });
+
+    it('keeps one campaign active, until its last day ends', async () => {
+        const admin = await server.admin();
+        const endsAt = addDays(taipeiDay(await server.now()), 1);
+        await Promise.all([1, 2, 3].map(() => server.campaign({endsAt})));
+        const {items} = await admin.call('campaigns');
+        expect(items.map(campaign => campaign.active)).toEqual([true, false, false]);
+
+        await admin.call('editCampaign', {id: items[2].id, body: {active: true}});
+        await server.setClock(`${endsAt}T15:59:59Z`);
+        expect((await server.guest.call('campaign')).campaign.id).toBe(items[2].id);
+        await server.advanceClock(1);
+        expect(await server.guest.call('campaign')).toEqual({campaign: null});
+    });
+});

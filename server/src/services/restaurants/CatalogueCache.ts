@@ -1,0 +1,122 @@
+import {createHash} from 'node:crypto';
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
+import {createGzip} from 'node:zlib';
+
+import {taipeiDay} from '@restaurant-discount/contract';
+
+import {type CatalogueRow, toCatalogueItem} from '../../factories/restaurants';
+import type {Context} from '../../utils/context';
+import {availabilitySql, bestFirstSql} from '../offers/availability';
+
+/** The catalogue as it is sent. */
+export interface PackedCatalogue {
+    version: number;
+    day: string;
+    etag: string;
+    gzipped: Buffer;
+}
+
+interface Entry {
+    id: number;
+    name: string;
+    json: string;
+}
+
+/** Rows are read and packed in batches, so that a large catalogue neither fills the memory nor stalls other calls. */
+const batchRows = 1000;
+
+const changedRowsSql = `
+    SELECT r.*, (
+        SELECT json_agg(
+            json_build_object('id', o.id::text, 'title', o.title, 'kind', o.kind, 'keyCost', o."keyCost")
+            ORDER BY ${bestFirstSql}
+        )
+        FROM offer o WHERE o."restaurantId" = r.id AND ${availabilitySql('$2')} = 'available'
+    ) AS unlockable
+    FROM restaurant r WHERE r.id = ANY ($1)`;
+
+const byName = new Intl.Collator('zh-TW').compare;
+
+function* jsonParts(day: string, entries: Entry[]): Generator<string> {
+    yield `{"day":"${day}","items":[`;
+    for (let start = 0; start < entries.length; start += batchRows) {
+        const batch = entries.slice(start, start + batchRows).map(entry => entry.json);
+        yield (start > 0 ? ',' : '') + batch.join(',');
+    }
+    yield ']}';
+}
+
+/**
+ * Keeps the catalogue compressed in memory. Every read asks the database for its version, which triggers raise with
+ * each change, so no instance serves a stale one. Only the restaurants that changed are read again.
+ */
+export class CatalogueCache {
+    /** In name order once packed. */
+    private entries = new Map<string, Entry>();
+    private packed?: PackedCatalogue;
+    private packing?: Promise<PackedCatalogue>;
+
+    constructor(private readonly ctx: Context) {}
+
+    async read(): Promise<PackedCatalogue> {
+        const version = await this.storedVersion();
+        const day = taipeiDay(this.ctx.clock());
+        const isCurrent = (packed: PackedCatalogue): boolean => packed.version === version && packed.day === day;
+        if (this.packed && isCurrent(this.packed)) {
+            return this.packed;
+        }
+        // A packing under way may have begun before the change that this call saw. Any later one began after it.
+        const earlier = await this.packing;
+        if (earlier && isCurrent(earlier)) {
+            return earlier;
+        }
+        return (this.packing ??= this.pack().finally(() => (this.packing = undefined)));
+    }
+
+    private async storedVersion(): Promise<number> {
+        const [row] = await this.ctx.db.rows<{version: string}>('SELECT version FROM catalogue_version');
+        return Number(row?.version);
+    }
+
+    private async pack(): Promise<PackedCatalogue> {
+        const version = await this.storedVersion();
+        const day = taipeiDay(this.ctx.clock());
+        const last = this.packed;
+        if (last?.version === version && last.day === day) {
+            return last;
+        }
+        // A new day changes every best offer, and a version that fell means a restored backup.
+        const since = last?.day === day && last.version < version ? last.version : 0;
+        this.packed = undefined;
+        await this.loadChanges(since, day);
+
+        const sorted = [...this.entries].sort(([, a], [, b]) => byName(a.name, b.name) || a.id - b.id);
+        this.entries = new Map(sorted);
+        const gzipped = await buffer(Readable.from(jsonParts(day, [...this.entries.values()])).pipe(createGzip()));
+        const etag = `W/"${createHash('sha256').update(gzipped).digest('base64url').slice(0, 22)}"`;
+        return (this.packed = {version, day, etag, gzipped});
+    }
+
+    private async loadChanges(since: number, day: string): Promise<void> {
+        const {db} = this.ctx;
+        if (since === 0) {
+            this.entries.clear();
+        }
+        const changes = await db.rows<{id: string}>(
+            'SELECT "restaurantId" AS id FROM catalogue_change WHERE version > $1',
+            [since],
+        );
+        for (let start = 0; start < changes.length; start += batchRows) {
+            const ids = changes.slice(start, start + batchRows).map(change => change.id);
+            for (const row of await db.rows<CatalogueRow>(changedRowsSql, [ids, day])) {
+                if (row.status === 'open') {
+                    const json = JSON.stringify(toCatalogueItem(row));
+                    this.entries.set(row.id, {id: Number(row.id), name: row.name, json});
+                } else {
+                    this.entries.delete(row.id);
+                }
+            }
+        }
+    }
+}

@@ -1,7 +1,6 @@
-import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {tryLock} from 'fs-native-extensions';
+import {closeSync, existsSync, mkdirSync, openSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-
-import {lock} from 'proper-lockfile';
 
 import {OperatorError} from './refusals';
 
@@ -9,21 +8,20 @@ export interface DataFolder {
     databasePath: string;
     /** The secret kept beside the database, made on first use. */
     keptSecret(make: () => string): string;
-    release(): Promise<void>;
+    release(): void;
 }
 
-/** Takes a data folder for this process alone: two processes on one embedded database would corrupt it. */
-export async function claimDataFolder(folder: string): Promise<DataFolder> {
+/**
+ * Takes a data folder for this process alone: two processes on one embedded database would corrupt it. The kernel
+ * holds the lock, so it lasts while the process is suspended and ends when the process does.
+ */
+export function claimDataFolder(folder: string): DataFolder {
     mkdirSync(folder, {recursive: true, mode: 0o700});
-    const release = await lock(folder, {
-        lockfilePath: path.join(folder, 'lock'),
-        stale: 10_000,
-        retries: {retries: 12, factor: 1, minTimeout: 1000},
-    }).catch(error => {
-        throw error.code === 'ELOCKED'
-            ? new OperatorError(`Another process is using ${folder}. Stop it first.`)
-            : error;
-    });
+    const lock = openSync(path.join(folder, 'lock'), 'a+');
+    if (!tryLock(lock)) {
+        closeSync(lock);
+        throw new OperatorError(`Another process is using ${folder}. Stop it first.`);
+    }
     return {
         databasePath: path.join(folder, 'database'),
         keptSecret(make) {
@@ -33,6 +31,6 @@ export async function claimDataFolder(folder: string): Promise<DataFolder> {
             }
             return readFileSync(file, 'utf8').trim();
         },
-        release,
+        release: () => closeSync(lock),
     };
 }

@@ -24,7 +24,7 @@ export async function openStoredContext(
         const db = await Database.open(postgresEngine(settings.databaseUrl, settings.poolSize));
         return {db, clock, settings, keyring: deriveKeyring(settings.secret)};
     }
-    const claimed = await claimDataFolder(folder);
+    const claimed = claimDataFolder(folder);
     const secret = settings.secret ?? claimed.keptSecret(newSecret);
     const db = await Database.open(await embeddedEngine(claimed));
     return {db, clock, settings, keyring: deriveKeyring(secret)};

@@ -33,7 +33,7 @@ export function packageDir(name: string): string {
 }
 
 export function assertNone(faults: string[], heading: string): void {
-    assert(faults.length === 0, `${heading}: ${faults.join(', ')}`);
+    assert(faults.length === 0, `${heading}: ${[...new Set(faults)].join(', ')}`);
 }
 
 export function assertExist(files: string[]): void {
@@ -51,9 +51,12 @@ export function run(command: string, args: string[], cwd: string, env: Record<st
         encoding: 'utf8',
         maxBuffer: Infinity,
     });
-    assert(
-        result.status === 0,
-        result.error?.message ?? `${result.stdout.slice(-1500)}\n${result.stderr.slice(-2500)}`,
-    );
+    if (result.status !== 0) {
+        // Stack frames and the shell's trace would bury the reason.
+        const lines = `${result.stdout}\n${result.stderr}`
+            .split('\n')
+            .filter(line => !/^(\s+at |\++ |\s*$)/.test(line));
+        throw result.error ?? new Error(lines.slice(-30).join('\n'));
+    }
     return result.stdout;
 }

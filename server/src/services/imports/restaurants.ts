@@ -1,0 +1,123 @@
+import type {RestaurantInput} from '@restaurant-discount/contract';
+
+import {Restaurant} from '../../entities/Restaurant';
+import type {Context} from '../../utils/context';
+import type {Sql} from '../../utils/database/Database';
+import {addressKey} from '../../utils/geo/address';
+import {foldText} from '../../utils/geo/addressText';
+import {OperatorError, Refusal} from '../../utils/refusals';
+import {openSheet, type Sheet, type SheetRow} from '../../utils/sheets/sheet';
+import type {SheetFile} from '../../utils/sheets/text';
+import {locate, type Place} from '../geocoding';
+import {type NewRestaurant, newRestaurantRow} from '../restaurants/editing';
+import {explainCell, readRestaurant, type RestaurantColumn, restaurantLayout} from './restaurantRows';
+
+export interface Newcomer {
+    input: RestaurantInput;
+    place: Place;
+}
+
+/** What importing a sheet would do. */
+export interface RestaurantPlan {
+    newcomers: Newcomer[];
+    /** How many rows name a restaurant that is already there. */
+    known: number;
+    repeats: {row: number; firstRow: number}[];
+    /** For each bad row, a line for each of its faults. */
+    badRows: string[][];
+    ignoredColumns: string[];
+}
+
+const mostRows = 100_000;
+const rowsPerInsert = 200;
+
+/** A restaurant is its name at its address, however either is spelled. */
+function identity({name, address}: {name: string; address: string}): string {
+    return `${addressKey(address)} ${foldText(name)}`;
+}
+
+async function knownIdentities(sql: Sql): Promise<Set<string>> {
+    const restaurants = await sql.rows<{name: string; address: string}>('SELECT name, address FROM restaurant');
+    return new Set(restaurants.map(identity));
+}
+
+function faultLines(
+    sheet: Sheet<RestaurantColumn>,
+    {row, cells}: SheetRow<RestaurantColumn>,
+    fields: object,
+): string[] {
+    return (Object.entries(fields) as [RestaurantColumn, string][]).map(
+        ([column, problem]) =>
+            `Row ${row}, column ${sheet.describe(column)}: ${explainCell(column, problem, cells[column])}.`,
+    );
+}
+
+/** Reads, checks and geocodes a whole sheet, and writes nothing. */
+export async function planRestaurants(ctx: Context, file: SheetFile): Promise<RestaurantPlan> {
+    const sheet = await openSheet(file, restaurantLayout);
+    const known = await knownIdentities(ctx.db);
+    const firstRows = new Map<string, number>();
+    const plan: RestaurantPlan = {newcomers: [], known: 0, repeats: [], badRows: [], ignoredColumns: sheet.ignored};
+    let count = 0;
+
+    for await (const line of sheet.rows) {
+        if (++count > mostRows) {
+            throw new OperatorError(`A sheet may hold at most ${mostRows} restaurants. Split it.`);
+        }
+        if (line.overflows) {
+            plan.badRows.push([`Row ${line.row} has more cells than the header. A cell with a comma needs quotes.`]);
+            continue;
+        }
+        const checked = readRestaurant(line.cells);
+        if (checked.fields) {
+            plan.badRows.push(faultLines(sheet, line, checked.fields));
+            continue;
+        }
+        const key = identity(checked.value);
+        const firstRow = firstRows.get(key);
+        if (known.has(key)) {
+            plan.known++;
+        } else if (firstRow) {
+            plan.repeats.push({row: line.row, firstRow});
+        } else {
+            try {
+                plan.newcomers.push({input: checked.value, place: await locate(ctx.db, checked.value)});
+                firstRows.set(key, line.row);
+            } catch (error) {
+                if (!(error instanceof Refusal && error.details.fields)) {
+                    throw error;
+                }
+                plan.badRows.push(faultLines(sheet, line, error.details.fields));
+            }
+        }
+    }
+    if (count === 0) {
+        throw new OperatorError('The sheet has no rows under its header.');
+    }
+    return plan;
+}
+
+/** Adds a plan's restaurants in one transaction, and returns those that were added. */
+export async function addRestaurants(ctx: Context, newcomers: Newcomer[]): Promise<Newcomer[]> {
+    // Hashing PINs is slow, so the rows are made before any lock is held.
+    const batches: {newcomer: Newcomer; row: NewRestaurant}[][] = [];
+    for (let start = 0; start < newcomers.length; start += rowsPerInsert) {
+        const made = newcomers
+            .slice(start, start + rowsPerInsert)
+            .map(async newcomer => ({newcomer, row: await newRestaurantRow(ctx, ctx.db, newcomer.input)}));
+        batches.push(await Promise.all(made));
+    }
+    return ctx.db.transaction(async sql => {
+        // Two imports of one sheet take turns, and the second finds its restaurants there.
+        await sql.rows("SELECT pg_advisory_xact_lock(hashtext('import-restaurants'))");
+        const known = await knownIdentities(sql);
+        const fresh = batches.map(batch => batch.filter(({row}) => !known.has(identity(row))));
+        for (const batch of fresh) {
+            await sql.manager.insert(
+                Restaurant,
+                batch.map(({row}) => row),
+            );
+        }
+        return fresh.flat().map(({newcomer}) => newcomer);
+    });
+}

@@ -11,7 +11,7 @@ export const describeOnPostgres = serverUrl ? describe : describe.skip;
 export const engines = serverUrl ? ['embedded', 'postgres'] : ['embedded'];
 
 export async function query(url, text, values = []) {
-    const client = new pg.Client(url);
+    const client = new pg.Client(url).on('error', () => {});
     await client.connect();
     try {
         return (await client.query(text, values)).rows;

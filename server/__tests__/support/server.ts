@@ -23,7 +23,7 @@ export function testServer({engine = 'embedded', env = {}} = {}) {
         const variables = {RATE_LIMITS: 'off', DATABASE_URL: database?.url, SERVER_SECRET: secret, ...env};
         const settings = readSettings(variables);
         const ctx = await (database
-            ? openStoredContext(settings, '', controls.clock)
+            ? openStoredContext(settings, '', {clock: controls.clock})
             : openMemoryContext(settings, controls.clock));
         const app = await buildApp(ctx, {
             extend: instance => controls.addTo(instance, ctx),

@@ -2,6 +2,7 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 
 import {type AppOptions, buildApp} from '../app';
+import {keepHouse} from '../services/housekeeping';
 import type {Context} from '../utils/context';
 import {OperatorError} from '../utils/refusals';
 
@@ -11,6 +12,11 @@ const previewFolder = path.join(__dirname, 'preview');
 /** How long calls in flight may take to finish once the server is told to stop. */
 const drainMs = 10_000;
 
+/** Shorter than the app's own time-out, so that the app hears the 503. */
+const databaseMs = 7000;
+
+const housekeepingMs = 10 * 60_000;
+
 /** Serves until a signal arrives, then finishes the calls in flight and closes the database. Returns the address. */
 export async function listen(
     ctx: Context,
@@ -18,7 +24,13 @@ export async function listen(
     options: AppOptions = {},
 ): Promise<string> {
     const app = await buildApp(ctx, {...options, previewFolder: existsSync(previewFolder) ? previewFolder : undefined});
+    ctx.db.giveUpAfter(databaseMs);
+    const housekeeping = setInterval(
+        () => keepHouse(ctx).catch(err => app.log.warn({err}, 'housekeeping failed')),
+        housekeepingMs,
+    );
     const stop = async (): Promise<void> => {
+        clearInterval(housekeeping);
         setTimeout(() => app.server.closeAllConnections(), drainMs).unref();
         await app.close();
         await ctx.db.close();

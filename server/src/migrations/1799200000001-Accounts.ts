@@ -29,6 +29,11 @@ export class Accounts1799200000001 extends ForwardMigration {
             "expiresAt" timestamptz NOT NULL
         );
 
+        CREATE TABLE installation (
+            single boolean PRIMARY KEY DEFAULT true CHECK (single),
+            "secretDigest" text NOT NULL
+        );
+
         CREATE TABLE attempt (
             key text PRIMARY KEY,
             count integer NOT NULL,

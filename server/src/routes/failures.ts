@@ -1,6 +1,6 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
-import {isOutage, lostItsMember} from '../utils/database/failures';
+import {isOutage, isOutdatedStatement, lostItsMember} from '../utils/database/failures';
 import {Refusal} from '../utils/refusals';
 
 function refusalFor(error: FastifyError): Refusal {
@@ -17,7 +17,7 @@ function refusalFor(error: FastifyError): Refusal {
         // Fastify could not read the address or the body. Its own words may quote the body, so they are not passed on.
         return new Refusal('invalid', {}, 'The request could not be read. Send a valid address, and a body as JSON.');
     }
-    return new Refusal(isOutage(error) ? 'service_unavailable' : 'server_error');
+    return new Refusal(isOutage(error) || isOutdatedStatement(error) ? 'service_unavailable' : 'server_error');
 }
 
 /** The one error handler. */

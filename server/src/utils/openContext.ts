@@ -7,27 +7,45 @@ import {embeddedEngine, postgresEngine} from './database/engines';
 import {claimDataFolder} from './dataFolder';
 import {deriveKeyring} from './keyring';
 import {OperatorError} from './refusals';
+import {checkSecret} from './secret';
 import type {Settings} from './settings';
 
 const newSecret = (): string => randomBytes(32).toString('base64url');
+
+async function openPostgres(url: string, {secret, poolSize}: Settings): Promise<{db: Database; secret: string}> {
+    if (!secret) {
+        throw new OperatorError('SERVER_SECRET is required with DATABASE_URL. Make one: openssl rand -base64 32');
+    }
+    try {
+        return {db: await Database.open(postgresEngine(url, poolSize)), secret};
+    } catch (error) {
+        const {message, code} = error as NodeJS.ErrnoException;
+        throw new OperatorError(`Cannot open the database at DATABASE_URL: ${message || code}`);
+    }
+}
+
+async function openFolder(folder: string, settings: Settings): Promise<{db: Database; secret: string}> {
+    const claimed = claimDataFolder(folder);
+    const secret = settings.secret ?? claimed.keptSecret(newSecret);
+    return {db: await Database.open(await embeddedEngine(claimed)), secret};
+}
 
 /** Opens PostgreSQL when the settings name it, and otherwise the embedded database in a folder. */
 export async function openStoredContext(
     settings: Settings,
     folder: string,
-    clock: Clock = systemClock,
+    {clock = systemClock, meetSecret = checkSecret} = {},
 ): Promise<Context> {
-    if (settings.databaseUrl) {
-        if (!settings.secret) {
-            throw new OperatorError('SERVER_SECRET is required with DATABASE_URL. Make one: openssl rand -base64 32');
-        }
-        const db = await Database.open(postgresEngine(settings.databaseUrl, settings.poolSize));
-        return {db, clock, settings, keyring: deriveKeyring(settings.secret)};
+    const url = settings.databaseUrl;
+    const {db, secret} = await (url ? openPostgres(url, settings) : openFolder(folder, settings));
+    const ctx = {db, clock, settings, keyring: deriveKeyring(secret)};
+    try {
+        await meetSecret(ctx);
+    } catch (error) {
+        await db.close();
+        throw error;
     }
-    const claimed = claimDataFolder(folder);
-    const secret = settings.secret ?? claimed.keptSecret(newSecret);
-    const db = await Database.open(await embeddedEngine(claimed));
-    return {db, clock, settings, keyring: deriveKeyring(secret)};
+    return ctx;
 }
 
 /** Opens an empty database that lasts as long as the process. */

@@ -4,7 +4,7 @@ import {DataSource, type EntityManager, MigrationExecutor} from 'typeorm';
 import {entities} from '../../entities';
 import {migrations} from '../../migrations';
 import type {Engine} from './engines';
-import {isDeadlock} from './failures';
+import {isDeadlock, isOutdatedStatement} from './failures';
 
 /** The database, or one transaction on it. */
 export interface Sql {
@@ -19,14 +19,23 @@ const migrationLock = 7_310_001;
 const deadlockTries = 3;
 
 const statementNames = new Map<string, string>();
+let statementsNamed = 0;
 
 async function runPrepared<Row>(client: pg.PoolClient, text: string, values?: unknown[]): Promise<Row[]> {
     let name = statementNames.get(text);
     if (!name) {
-        name = `s${statementNames.size}`;
+        name = `s${++statementsNamed}`;
         statementNames.set(text, name);
     }
-    return (await client.query({name, text, values})).rows;
+    try {
+        return (await client.query({name, text, values})).rows;
+    } catch (error) {
+        if (isOutdatedStatement(error)) {
+            // A newer instance has migrated the schema. New names have every connection prepare its statements again.
+            statementNames.clear();
+        }
+        throw error;
+    }
 }
 
 /** A day stays YYYY-MM-DD text. `pg` would make it a Date in the server's own time zone. */
@@ -88,6 +97,22 @@ export class Database implements Sql {
                 }
             }
         }
+    }
+
+    /**
+     * Drops a PostgreSQL connection that one statement or transaction has held this long. So a database that hangs
+     * gives callers a 503, as one that is down does, and whatever was not committed is rolled back.
+     */
+    giveUpAfter(ms: number): void {
+        if (this.embedded) {
+            return;
+        }
+        const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+        this.pool.on('acquire', client => {
+            const drop = (): unknown => (client as unknown as pg.Client).connection.stream.destroy();
+            timers.set(client, setTimeout(drop, ms).unref());
+        });
+        this.pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
     }
 
     async close(): Promise<void> {

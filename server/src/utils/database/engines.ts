@@ -14,7 +14,13 @@ export interface Engine {
 
 export function postgresEngine(url: string, poolSize: number): Engine {
     return {
-        pool: {connectionString: url, max: poolSize, connectionTimeoutMillis: 5000, keepAlive: true},
+        pool: {
+            connectionString: url,
+            max: poolSize,
+            connectionTimeoutMillis: 5000,
+            // A connection keeps its prepared statements, so it is worth keeping through a quiet spell.
+            idleTimeoutMillis: 5 * 60_000,
+        },
         embedded: false,
         close: async () => {},
     };

@@ -2,6 +2,7 @@ interface Failure {
     code?: string;
     constraint?: string;
     message?: string;
+    routine?: string;
 }
 
 const failureOf = (error: unknown): Failure => error ?? {};
@@ -19,6 +20,11 @@ export function lostItsMember(error: unknown): boolean {
 
 export function isDeadlock(error: unknown): boolean {
     return failureOf(error).code === '40P01';
+}
+
+/** A prepared statement whose table has gained or lost a column since. */
+export function isOutdatedStatement(error: unknown): boolean {
+    return failureOf(error).routine === 'RevalidateCachedQuery';
 }
 
 /** The database is down, restarting, full of connections or too slow to answer. */

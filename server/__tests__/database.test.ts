@@ -1,0 +1,68 @@
+import fs from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {entities} from '../src/entities';
+import {keepHouse} from '../src/services/housekeeping';
+import {openStoredContext} from '../src/utils/openContext';
+import {readSettings} from '../src/utils/settings';
+import {engines} from './support/postgres';
+import {testServer} from './support/server';
+
+jest.mock('node:fs', () => {
+    const real = jest.requireActual('node:fs');
+    return {...real, fsyncSync: jest.fn(real.fsyncSync)};
+});
+
+it('syncs each commit of the embedded database to the disk', async () => {
+    const folder = fs.mkdtempSync(path.join(tmpdir(), 'restaurant-discount-'));
+    const {db} = await openStoredContext(readSettings({}), folder);
+    fs.fsyncSync.mockClear();
+    for (let commit = 0; commit < 20; commit++) {
+        await db.rows('UPDATE catalogue_version SET version = version + 1');
+    }
+    const syncs = fs.fsyncSync.mock.calls.length;
+    await db.close();
+    fs.rmSync(folder, {recursive: true});
+    expect(syncs).toBeGreaterThanOrEqual(20);
+}, 180_000);
+
+describe.each(engines)('the %s database', engine => {
+    const server = testServer({engine});
+
+    it('never mixes transactions that run at once', async () => {
+        await server.rows('CREATE TABLE trial (turn integer)');
+        const turns = Array.from({length: 20}, (_, turn) =>
+            server.ctx.db.transaction(async sql => {
+                await sql.rows('INSERT INTO trial VALUES ($1)', [turn]);
+                await new Promise(resolve => setTimeout(resolve, 2));
+                await sql.rows('SELECT 1 / ($1 % 2)', [turn]);
+            }),
+        );
+        await Promise.allSettled(turns);
+        const kept = await server.rows('SELECT turn FROM trial ORDER BY turn');
+        expect(kept.map(row => row.turn)).toEqual([1, 3, 5, 7, 9, 11, 13, 15, 17, 19]);
+    });
+
+    it('has the columns that the entities declare', async () => {
+        for (const entity of entities) {
+            const {tableName, columns} = server.ctx.db.manager.dataSource.getMetadata(entity);
+            const stored = await server.rows(
+                `SELECT column_name || ' ' || (is_nullable = 'YES') AS described
+                 FROM information_schema.columns WHERE table_name = $1`,
+                [tableName],
+            );
+            const declared = columns.map(column => `${column.databaseName} ${column.isNullable}`);
+            expect({[tableName]: declared.sort()}).toEqual({[tableName]: stored.map(row => row.described).sort()});
+        }
+    });
+
+    it('clears lapsed sign-ins and keeps the others', async () => {
+        await server.member();
+        await server.advanceClock(179 * 86_400);
+        const recent = await server.member();
+        await server.advanceClock(2 * 86_400);
+        await keepHouse(server.ctx);
+        expect(await server.rows('SELECT "memberId" FROM session')).toEqual([{memberId: recent.member.id}]);
+    });
+});

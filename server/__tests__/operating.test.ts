@@ -1,0 +1,130 @@
+import {cpSync, mkdtempSync, rmSync, statSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {migrations} from '../src/migrations';
+import {Client, password} from './support/client';
+import {createDatabase, describeOnPostgres, query} from './support/postgres';
+import {runCommand, spawnServer} from './support/spawn';
+
+jest.setTimeout(180_000);
+
+const started = [];
+const serve = async (args, env) => {
+    const server = await spawnServer(['serve', ...args], env);
+    started.push(server);
+    return server;
+};
+const signIn = async (server, email) =>
+    new Client(server.url, await server.guest.call('login', {body: {email, password}}));
+
+afterEach(() => Promise.all(started.splice(0).map(server => server.stop())));
+
+describe('a data folder', () => {
+    const scratch = mkdtempSync(path.join(tmpdir(), 'restaurant-discount-'));
+    const data = ['--data', path.join(scratch, 'data')];
+    const owner = ['--email', 'Owner@example.com'];
+
+    beforeAll(async () => {
+        const created = await runCommand(['create-admin', ...owner, ...data], {ADMIN_PASSWORD: password});
+        expect(created).toEqual({exitCode: 0, output: 'Created the admin owner@example.com.\n'});
+    });
+    afterAll(() => rmSync(scratch, {recursive: true}));
+
+    it('keeps its secret from other users', () => {
+        expect(statSync(path.join(data[1], 'secret')).mode.toString(8)).toBe('100600');
+    });
+
+    it('serves no stand-in control, lets no second process in, and keeps what it acknowledged through a kill', async () => {
+        const first = await serve(data);
+        const diner = await first.member();
+        await expect(first.control('admin')).rejects.toThrow('404');
+        expect((await runCommand(['create-admin', ...owner, ...data])).output).toMatch(/Another process is using/);
+
+        await first.stop('SIGKILL');
+        const second = await serve(data);
+        expect(await diner.at(second.url).call('me')).toEqual(diner.member);
+        expect(await second.stop('SIGTERM')).toBe(0);
+    });
+
+    it('is restored from a copy, and refuses to start without its secret until that is replaced', async () => {
+        const copy = ['--data', path.join(scratch, 'copy')];
+        cpSync(data[1], copy[1], {recursive: true});
+        const restored = await serve(copy);
+        restored.arranger = await signIn(restored, 'owner@example.com');
+        const {id} = await restored.restaurant();
+        await restored.stop('SIGTERM');
+
+        rmSync(path.join(copy[1], 'secret'));
+        expect((await runCommand(['serve', ...copy])).output).toMatch(/not the one that this database was set up with/);
+        expect((await runCommand(['replace-secret', '--clear-pins', ...copy])).exitCode).toBe(0);
+        const admin = await signIn(await serve(copy), 'owner@example.com');
+        expect(await admin.call('adminRestaurant', {id})).toMatchObject({hasPin: false});
+    });
+
+    it('makes an existing member an admin only when told to', async () => {
+        const refused = await runCommand(['create-admin', ...owner, ...data]);
+        expect(refused).toEqual({exitCode: 1, output: expect.stringContaining('--promote')});
+    });
+});
+
+it.each([
+    [{DATABASE_URL: 'postgres://127.0.0.1/none'}, 'SERVER_SECRET is required'],
+    [{SERVER_SECRET: 'short'}, 'SERVER_SECRET must have at least 32 characters'],
+    [{PRIVACY_URL: 'example.com'}, 'PRIVACY_URL must be an https link'],
+])('refuses to start with %j', async (env, message) => {
+    expect(await runCommand(['serve'], env)).toEqual({exitCode: 1, output: expect.stringContaining(message)});
+});
+
+describeOnPostgres('several instances on one PostgreSQL', () => {
+    let database;
+    let env;
+    beforeAll(async () => {
+        database = await createDatabase();
+        env = {DATABASE_URL: database.url, SERVER_SECRET: 's'.repeat(32)};
+    });
+    afterAll(() => database.drop());
+
+    it('start together on an empty database, and share sign-ins and their limit', async () => {
+        const instances = await Promise.all([1, 2, 3].map(() => serve([], env)));
+        expect(await query(database.url, 'SELECT FROM migrations')).toHaveLength(migrations.length);
+
+        const diner = await instances[0].member();
+        expect(await diner.at(instances[1].url).call('me')).toEqual(diner.member);
+
+        const body = {email: diner.member.email, password: 'a guess'};
+        const codes = await Promise.all(
+            instances.flatMap(({guest}) => [1, 2, 3, 4].map(() => guest.refusal('login', {body}))),
+        );
+        expect(codes.filter(code => code === 'rate_limited')).toHaveLength(2);
+    });
+
+    it('carry on when a newer instance adds a column', async () => {
+        const diner = await (await serve([], env)).member();
+        await diner.call('me');
+        await query(database.url, 'ALTER TABLE member ADD COLUMN added text');
+        expect([await diner.refusal('me'), await diner.refusal('me')]).toEqual(['service_unavailable', undefined]);
+    });
+
+    it('answer 503 while the database hangs, and recover unaided', async () => {
+        const diner = await (await serve([], env)).member();
+        const hang = query(database.url, 'BEGIN; LOCK member; SELECT pg_sleep(100)');
+        const ended = hang.catch(() => {});
+        while (
+            (
+                await query(
+                    database.url,
+                    "SELECT FROM pg_stat_activity WHERE wait_event = 'PgSleep' AND datname = current_database()",
+                )
+            ).length === 0
+        ) {}
+
+        expect(await diner.refusal('me')).toBe('service_unavailable');
+        await query(
+            database.url,
+            'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
+        );
+        await ended;
+        expect(await diner.call('me')).toEqual(diner.member);
+    });
+});

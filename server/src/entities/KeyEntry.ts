@@ -19,6 +19,10 @@ export class KeyEntry {
     @Column('integer')
     balance!: number;
 
+    /** What was unlocked or voided. */
+    @Column('bigint', {nullable: true})
+    redemptionId!: string | null;
+
     @Column('timestamptz')
     createdAt!: Date;
 }

@@ -1,9 +1,25 @@
-import {type AdminOfferView, type Parsed, problem, type Routes, taipeiDay} from '@restaurant-discount/contract';
+import {
+    type AdminOfferView,
+    type Parsed,
+    problem,
+    type Reply,
+    type Routes,
+    taipeiDay,
+} from '@restaurant-discount/contract';
 
+import {Offer} from '../../entities/Offer';
 import {type OfferRow, toAdminOfferView} from '../../factories/offers';
 import type {Context} from '../../utils/context';
 import {found, invalid} from '../../utils/refusals';
+import {heldCountSql, moveLastDay, voidHeld} from '../redemptions/held';
+import {lockRestaurant} from '../restaurants/editing';
 import {availabilitySql} from './availability';
+
+function checkDays(validFrom: string, validTo: string): void {
+    if (validTo < validFrom) {
+        throw invalid({validTo: problem('ends_before_start')});
+    }
+}
 
 export async function createOffer(
     ctx: Context,
@@ -11,9 +27,7 @@ export async function createOffer(
     input: Parsed<Routes['createOffer'], 'body'>,
 ): Promise<AdminOfferView> {
     const {title, terms, kind, keyCost = 1, stockRemaining, validFrom, validTo, rank} = input;
-    if (validTo < validFrom) {
-        throw invalid({validTo: problem('ends_before_start')});
-    }
+    checkDays(validFrom, validTo);
     const [offer] = await ctx.db.rows<OfferRow>(
         `WITH o AS (
              INSERT INTO offer ("restaurantId", title, terms, kind, "keyCost", "stockRemaining", "validFrom", "validTo", rank)
@@ -23,4 +37,36 @@ export async function createOffer(
         [restaurantId, title, terms, kind, keyCost, stockRemaining, validFrom, validTo, rank, taipeiDay(ctx.clock())],
     );
     return toAdminOfferView({...found(offer), heldCount: 0});
+}
+
+const adminOfferSql = `
+    SELECT o.*, ${availabilitySql('$2')} AS availability, ${heldCountSql('o.id', '$3')} AS "heldCount"
+    FROM offer o JOIN restaurant r ON r.id = o."restaurantId" WHERE o.id = $1`;
+
+/** Writes only the fields sent, so a form opened earlier restores no stock. Stock sent with a withdrawal stands as sent. */
+export async function editOffer(
+    ctx: Context,
+    id: string,
+    changes: Parsed<Routes['editOffer'], 'body'>,
+): Promise<Reply<Routes['editOffer']>> {
+    return ctx.db.transaction(async sql => {
+        await lockRestaurant(sql, found(await sql.manager.findOneBy(Offer, {id})).restaurantId);
+        const offer = found((await sql.rows<Offer>('SELECT * FROM offer WHERE id = $1 FOR NO KEY UPDATE', [id]))[0]);
+        const {validFrom = offer.validFrom, validTo = offer.validTo} = changes;
+        checkDays(validFrom, validTo);
+
+        const now = ctx.clock();
+        const today = taipeiDay(now);
+        const lastDayMoved = validTo !== offer.validTo;
+        const withdrawn = changes.active === false || (lastDayMoved && validTo < today);
+        const voided = withdrawn ? await voidHeld(sql, {offerId: id}, now) : 0;
+        if (lastDayMoved) {
+            await moveLastDay(sql, id, validTo, now);
+        }
+        if (Object.keys(changes).length > 0) {
+            await sql.manager.update(Offer, {id}, changes);
+        }
+        const [edited] = await sql.rows<OfferRow & {heldCount: number}>(adminOfferSql, [id, today, now]);
+        return {...toAdminOfferView(found(edited)), voided};
+    });
 }

@@ -1,0 +1,61 @@
+import type {Reply, Routes} from '@restaurant-discount/contract';
+
+import {CardCode} from '../../entities/CardCode';
+import type {Member} from '../../entities/Member';
+import type {Caller, Context} from '../../utils/context';
+import type {Sql} from '../../utils/database/Database';
+import {Refusal} from '../../utils/refusals';
+import {ownRow} from '../accounts/members';
+import {keepReceiptSql, receiptKey, receiptSql} from '../receipts';
+import {throttle} from '../throttle';
+
+type Activation = Reply<Routes['activateCard']>;
+
+const activateSql = `
+    WITH card AS (
+        UPDATE card_code SET "redeemedBy" = $1, "redeemedAt" = $3
+        FROM card_batch batch WHERE code = $2 AND "redeemedAt" IS NULL AND batch.id = "batchId"
+        RETURNING batch.keys AS added
+    ), credited AS (
+        UPDATE member SET keys = keys + added FROM card WHERE id = $1 RETURNING added, keys
+    ), noted AS (
+        INSERT INTO key_entry ("memberId", reason, change, balance, "createdAt")
+        SELECT $1, 'card', added, keys, $3 FROM credited
+    ), done AS (
+        SELECT to_json(credited) AS outcome FROM credited
+    ), kept AS (${keepReceiptSql('$1', '$4', '$3')})
+    SELECT outcome FROM done`;
+
+async function readReceipt(sql: Sql, caller: Caller, key: string | null): Promise<Activation | null | undefined> {
+    const text = `SELECT ${receiptSql('$1', '$2')} AS outcome`;
+    return key === null ? null : (await sql.rows<{outcome: Activation | null}>(text, [caller.id, key]))[0]?.outcome;
+}
+
+async function redeem(sql: Sql, caller: Caller, code: string, key: string | null, now: Date): Promise<Activation> {
+    const [done] = await sql.rows<{outcome: Activation}>(activateSql, [caller.id, code, now, key]);
+    if (!done) {
+        throw new Refusal((await sql.manager.existsBy(CardCode, {code})) ? 'card_used' : 'card_unknown');
+    }
+    return done.outcome;
+}
+
+/** Adds a card's keys. Only failed tries count towards the limit, and a repeat is answered even past it. */
+export async function activateCard(
+    ctx: Context,
+    caller: Caller,
+    code: string,
+    idempotencyKey?: string,
+): Promise<Activation> {
+    const key = receiptKey(ctx, 'card', idempotencyKey);
+    const earlier = await readReceipt(ctx.db, caller, key);
+    if (earlier) {
+        return earlier;
+    }
+    const forgive = await throttle(ctx, 'activateCard', caller.id);
+    const activation = await ctx.db.transaction(async sql => {
+        ownRow(await sql.rows<Member>('SELECT * FROM member WHERE id = $1 FOR NO KEY UPDATE', [caller.id]));
+        return (await readReceipt(sql, caller, key)) ?? redeem(sql, caller, code, key, ctx.clock());
+    });
+    await forgive();
+    return activation;
+}

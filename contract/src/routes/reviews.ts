@@ -107,6 +107,7 @@ export const reviewRoutes = {
         params: idParam,
         body: inputOf({reason: choice(reportReasons), note: v.optional(trimmedText(textLimits.reportNote), '')}),
         status: 204,
+        refusals: ['conflict'],
     },
     myBlocks: {
         method: 'GET',
@@ -123,6 +124,7 @@ export const reviewRoutes = {
         access: 'member',
         params: idParam,
         status: 204,
+        refusals: ['conflict'],
     },
     unblock: {
         method: 'DELETE',

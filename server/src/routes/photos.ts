@@ -1,3 +1,41 @@
-import type {Api} from './Api';
+import multipart from '@fastify/multipart';
+import {photoLimits, problem, routes} from '@restaurant-discount/contract';
+import type {FastifyRequest} from 'fastify';
 
-export function servePhotos(_api: Api): void {}
+import {readPhoto, storePhoto} from '../services/photos/storing';
+import {found, invalid} from '../utils/refusals';
+import {Api} from './Api';
+
+/** A file is cut off one byte past the limit, which is enough to tell that it is too large. */
+const limits = {fileSize: photoLimits.bytes + 1, fields: 10, fieldSize: 1024};
+
+/** The bytes of the form's first file. A form that is malformed or breaks off is the sender's fault, not ours. */
+async function* uploadedBytes(request: FastifyRequest): AsyncGenerator<Buffer> {
+    try {
+        yield* found(await request.file()).file;
+    } catch {
+        throw invalid({file: problem('required')});
+    }
+}
+
+export function servePhotos(api: Api): void {
+    const {ctx} = api;
+
+    // In a scope of its own, so that no other route takes a form.
+    api.app.register(async scope => {
+        await scope.register(multipart, {limits, throwFileSizeLimit: false});
+        new Api(scope, ctx).serve(routes.uploadPhoto, ({caller, request}) =>
+            storePhoto(ctx, caller, uploadedBytes(request)),
+        );
+    });
+
+    api.serve(routes.photo, async ({caller, params, query, request, reply}) => {
+        const etag = `"${params.id}-${query.size}"`;
+        const cached = request.headers['if-none-match']?.includes(etag);
+        const {ofRestaurant, bytes} = await readPhoto(ctx, caller, params.id, cached ? undefined : query.size);
+        // A photo's bytes never change, but a review's may be hidden at any time, so caches must ask before each use.
+        const caching = ofRestaurant ? 'public, max-age=31536000, immutable' : 'private, no-cache';
+        reply.headers({etag, 'cache-control': caching});
+        return bytes ? reply.type(routes.photo.media).send(bytes) : reply.code(304).send();
+    });
+}

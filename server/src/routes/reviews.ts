@@ -1,3 +1,33 @@
+import {routes} from '@restaurant-discount/contract';
+
+import {deleteAccount} from '../services/accounts/deletion';
+import {blockAuthor, listBlocks, unblockAuthor} from '../services/reviews/blocks';
+import {listReviews} from '../services/reviews/listing';
+import {decideOnReview, listQueue, reportReview} from '../services/reviews/moderation';
+import {listOwnReviews, readReview} from '../services/reviews/reading';
+import {listRefusedWords, setRefusedWords} from '../services/reviews/refusedWords';
+import {deleteReview, writeReview} from '../services/reviews/writing';
 import type {Api} from './Api';
 
-export function serveReviews(_api: Api): void {}
+export function serveReviews(api: Api): void {
+    const {ctx} = api;
+
+    api.serve(routes.reviews, ({caller, params, query}) => listReviews(ctx, caller, params.id, query));
+    api.serve(routes.review, ({caller, params}) => readReview(ctx, caller, params.id));
+    api.serve(routes.writeReview, ({caller, params, body}) => writeReview(ctx, caller, params.id, body));
+    api.serve(routes.deleteReview, ({caller, params}) => deleteReview(ctx, caller, params.id));
+    api.serve(routes.myReviews, ({caller, query}) => listOwnReviews(ctx, caller, query.after));
+
+    api.serve(routes.reportReview, ({caller, params, body}) => reportReview(ctx, caller, params.id, body));
+    api.serve(routes.myBlocks, ({caller, query}) => listBlocks(ctx, caller, query.after));
+    api.serve(routes.block, ({caller, params}) => blockAuthor(ctx, caller, params.id));
+    api.serve(routes.unblock, ({caller, params}) => unblockAuthor(ctx, caller, params.id));
+
+    api.serve(routes.reviewQueue, ({query}) => listQueue(ctx, query));
+    api.serve(routes.moderateReview, ({params, body}) => decideOnReview(ctx, params.id, body.hidden));
+    api.serve(routes.dismissReports, ({params}) => decideOnReview(ctx, params.id));
+    api.serve(routes.refusedWords, async () => ({words: await listRefusedWords(ctx.db)}));
+    api.serve(routes.setRefusedWords, async ({body}) => ({words: await setRefusedWords(ctx, body.words)}));
+
+    api.serve(routes.deleteMe, ({caller}) => deleteAccount(ctx, caller));
+}

@@ -1,0 +1,65 @@
+import {listReviews} from '../../src/services/reviews/listing';
+import {reviewSectionSql} from '../../src/services/reviews/section';
+import {engines} from '../support/postgres';
+import {testServer} from '../support/server';
+
+/** Ten shelves of a page each, and a look-up for each review shown. */
+const mostRows = 250;
+
+const rowsReadSql = `
+    SELECT sum(pg_stat_get_xact_tuples_returned(oid))::integer AS count FROM pg_class
+    WHERE oid = 'review'::regclass OR oid IN (SELECT indexrelid FROM pg_index WHERE indrelid = 'review'::regclass)`;
+
+describe.each(engines)('the cost of reading among 4,000 reviews on %s', engine => {
+    const server = testServer({engine});
+    let famous;
+
+    beforeAll(async () => {
+        famous = await server.restaurant();
+        // One shelf stays empty, and 500 quiet restaurants make a few reviews look like the usual number.
+        await server.ctx.db.manager.query(`
+            INSERT INTO member (id, email, "passwordHash", "displayName", role, keys, language, "createdAt")
+            SELECT n, n, '', '食客', 'member', 0, 'en', '2027-01-01' FROM generate_series(1001, 5000) n;
+            INSERT INTO restaurant (id, name, category, address, city, district, lat, lng, "pinSource", "updatedAt")
+            SELECT n, n, 'cafe', '', '', '', 25, 121, 'entered', '2027-01-01' FROM generate_series(1001, 1500) n;
+            INSERT INTO review ("restaurantId", "memberId", stars, text, "isFoodNote", "createdAt")
+            SELECT ${famous.id}, n, n % 5 + 1, '好吃', n % 5 > 0 AND n % 3 = 0, '2027-01-01'::timestamptz
+            FROM generate_series(1001, 5000) n
+            UNION ALL SELECT n, n, 5, '好吃', false, '2027-01-01' FROM generate_series(1001, 1500) n`);
+    });
+
+    async function rowsRead(plan, read) {
+        return server.ctx.db.transaction(async sql => {
+            await sql.manager.query(`SET LOCAL plan_cache_mode = force_${plan}_plan`);
+            const [before] = await sql.rows(rowsReadSql);
+            const result = await read(sql);
+            return [(await sql.rows(rowsReadSql))[0].count - before.count, result];
+        });
+    }
+
+    it.each([
+        ['generic', 'SELECT'],
+        ['generic', 'ANALYZE'],
+        ['custom', 'VACUUM ANALYZE'],
+    ])('is bounded for Detail and for each page, with %s plans after %s', async (plan, upkeep) => {
+        await server.ctx.db.manager.query(upkeep);
+        const viewer = {id: '1001'};
+        const [forDetail] = await rowsRead(plan, sql =>
+            sql.rows(`SELECT ${reviewSectionSql('$1', '$2')}`, [famous.id, viewer.id]),
+        );
+        const counts = [forDetail];
+        for (const sort of ['newest', 'highest', 'lowest']) {
+            for (const filter of [{}, {foodNotes: 'true'}, {stars: '2'}]) {
+                let after;
+                for (let page = 0; page < 3; page++) {
+                    const query = {sort, ...filter, after};
+                    const [count, {next}] = await rowsRead(plan, db => listReviews({db}, viewer, famous.id, query));
+                    counts.push(count);
+                    after = next;
+                }
+            }
+        }
+        expect(Math.min(...counts)).toBeGreaterThan(20);
+        expect(Math.max(...counts)).toBeLessThan(mostRows);
+    });
+});

@@ -1,0 +1,67 @@
+import {problem} from '@restaurant-discount/contract';
+
+import {RefusedWord} from '../../entities/RefusedWord';
+import type {Context} from '../../utils/context';
+import type {Sql} from '../../utils/database/Database';
+import {invalid} from '../../utils/refusals';
+
+/** Evens out width, case and spacing, and drops the invisible characters that could be slipped into a word. */
+function fold(text: string): string {
+    return text
+        .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/\s+/g, ' ')
+        .trim();
+}
+
+/** Two Latin letters, or two digits, are within one word. Chinese has no spaces, so its words may begin anywhere. */
+function isWithinWord(text: string, index: number): boolean {
+    return index > 0 && /^(\p{Script=Latin}{2}|\d{2})$/u.test(text.slice(index - 1, index + 1));
+}
+
+function holdsWord(text: string, word: string): boolean {
+    for (let at = text.indexOf(word); at >= 0; at = text.indexOf(word, at + 1)) {
+        if (!isWithinWord(text, at) && !isWithinWord(text, at + word.length)) {
+            return true;
+        }
+    }
+    return false;
+}
+
+/** Refuses a review's text when it holds a listed word, and names the word. */
+export async function checkWords(sql: Sql, text: string): Promise<void> {
+    const folded = fold(text);
+    const candidates = await sql.rows<RefusedWord>(
+        'SELECT * FROM refused_word WHERE strpos($1, folded) > 0 ORDER BY position',
+        [folded],
+    );
+    const held = candidates.find(candidate => holdsWord(folded, candidate.folded));
+    if (held) {
+        throw invalid({text: problem('refused_word', held.word)});
+    }
+}
+
+export async function listRefusedWords(sql: Sql): Promise<string[]> {
+    const rows = await sql.manager.find(RefusedWord, {order: {position: 'ASC'}});
+    return rows.map(row => row.word);
+}
+
+/** Replaces the list. Of words that fold alike, the first is kept. */
+export async function setRefusedWords(ctx: Context, words: string[]): Promise<string[]> {
+    const folded = words.map(fold);
+    if (folded.includes('')) {
+        throw invalid({words: problem('required')});
+    }
+    return ctx.db.transaction(async sql => {
+        await sql.rows('LOCK TABLE refused_word IN EXCLUSIVE MODE');
+        await sql.rows('DELETE FROM refused_word');
+        await sql.rows(
+            `INSERT INTO refused_word SELECT DISTINCT ON (folded) position, word, folded
+             FROM unnest($1::text[], $2::text[]) WITH ORDINALITY given (word, folded, position)
+             ORDER BY folded, position`,
+            [words, folded],
+        );
+        return listRefusedWords(sql);
+    });
+}

@@ -36,6 +36,29 @@ describe.each(engines)('managing restaurants on %s', engine => {
         });
     });
 
+    it('shows running offers best first, and an ended one only to whoever is still using it', async () => {
+        const restaurant = await server.restaurant();
+        const today = taipeiDay(await server.now());
+        await server.offer(restaurant, {title: '售完', stockRemaining: 0, rank: 1});
+        await server.offer(restaurant, {title: '下週', validFrom: addDays(today, 7), rank: 2});
+        await server.offer(restaurant, {title: '整月'});
+        const ending = await server.offer(restaurant, {title: '今天', validTo: today});
+        const shown = async client =>
+            (await client.call('restaurant', restaurant)).offers.map(offer => `${offer.title} ${offer.availability}`);
+        const others = ['整月 available', '售完 sold_out', '下週 upcoming'];
+        expect(await shown(server.guest)).toEqual(['今天 available', ...others]);
+
+        await server.setClock(`${today}T15:59:00Z`);
+        const diner = await server.member();
+        const {redemption} = await diner.call('unlock', ending);
+        await diner.call('startUse', redemption);
+        await server.advanceClock(120);
+        expect(await shown(server.guest)).toEqual(others);
+        expect(await shown(diner)).toEqual([...others, '今天 unavailable']);
+        expect((await diner.call('restaurant', restaurant)).held).toMatchObject([{id: redemption.id, state: 'in_use'}]);
+        await server.setClock(null);
+    });
+
     it('takes https links alone', async () => {
         const {id} = await server.restaurant();
         const body = {bookingUrl: 'http://example.com', photoUrls: ['data:text/html,hello']};

@@ -5,7 +5,8 @@ import {routes} from '@restaurant-discount/contract';
 
 import {listRestaurantsForAdmin, readRestaurantForAdmin} from '../services/restaurants/adminViews';
 import {CatalogueCache} from '../services/restaurants/CatalogueCache';
-import {createRestaurant, editRestaurant} from '../services/restaurants/editing';
+import {readDetail} from '../services/restaurants/detail';
+import {closeRestaurant, createRestaurant, editRestaurant, reopenRestaurant} from '../services/restaurants/editing';
 import type {Api} from './Api';
 
 function serveCatalogue(api: Api): void {
@@ -32,6 +33,7 @@ export function serveRestaurants(api: Api): void {
     const {ctx} = api;
 
     serveCatalogue(api);
+    api.serve(routes.restaurant, ({caller, params}) => readDetail(ctx, caller, params.id));
     api.serve(routes.adminRestaurants, ({query}) => listRestaurantsForAdmin(ctx, query));
     api.serve(routes.adminRestaurant, ({params}) => readRestaurantForAdmin(ctx, params.id));
     api.serve(routes.createRestaurant, async ({caller, body}) =>
@@ -39,6 +41,14 @@ export function serveRestaurants(api: Api): void {
     );
     api.serve(routes.editRestaurant, async ({caller, params, body}) => {
         await editRestaurant(ctx, caller, params.id, body);
+        return readRestaurantForAdmin(ctx, params.id);
+    });
+    api.serve(routes.closeRestaurant, async ({params}) => {
+        const voided = await closeRestaurant(ctx, params.id);
+        return {...(await readRestaurantForAdmin(ctx, params.id)), voided};
+    });
+    api.serve(routes.reopenRestaurant, async ({params}) => {
+        await reopenRestaurant(ctx, params.id);
         return readRestaurantForAdmin(ctx, params.id);
     });
 }

@@ -16,13 +16,15 @@ import type {Context} from '../../utils/context';
 import {cursorText, pageRows, readCursor, toPage} from '../../utils/paging';
 import {found} from '../../utils/refusals';
 import {availabilitySql} from '../offers/availability';
+import {heldCountSql} from '../redemptions/held';
 
 export async function readRestaurantForAdmin(ctx: Context, id: string): Promise<AdminRestaurantView> {
+    const now = ctx.clock();
     const restaurant = found(await ctx.db.manager.findOneBy(Restaurant, {id}));
     const rows = await ctx.db.rows<OfferRow & {heldCount: number}>(
-        `SELECT o.*, ${availabilitySql('$2')} AS availability, 0 AS "heldCount"
+        `SELECT o.*, ${availabilitySql('$2')} AS availability, ${heldCountSql('o.id', '$3')} AS "heldCount"
          FROM offer o JOIN restaurant r ON r.id = o."restaurantId" WHERE r.id = $1 ORDER BY o.id DESC`,
-        [id, taipeiDay(ctx.clock())],
+        [id, taipeiDay(now), now],
     );
     const offers = rows.map(toAdminOfferView);
     const heldCount = offers.reduce((sum, offer) => sum + offer.heldCount, 0);

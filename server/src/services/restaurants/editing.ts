@@ -6,6 +6,9 @@ import type {Sql} from '../../utils/database/Database';
 import {hashPin} from '../../utils/hashing';
 import {found} from '../../utils/refusals';
 import {locate} from '../geocoding';
+import {setRestaurantPhotos} from '../photos/attaching';
+import {voidHeld} from '../redemptions/held';
+import {clearPinLocks} from '../redemptions/pin';
 
 export type NewRestaurant = Omit<Restaurant, 'id' | 'ratingAvg' | 'ratingCount' | 'ratingBreakdown'>;
 
@@ -33,10 +36,11 @@ export async function newRestaurantRow(ctx: Context, sql: Sql, input: Restaurant
 }
 
 /** Returns the new restaurant's id. */
-export async function createRestaurant(ctx: Context, _admin: Caller, input: RestaurantInput): Promise<string> {
+export async function createRestaurant(ctx: Context, admin: Caller, input: RestaurantInput): Promise<string> {
     const row = await newRestaurantRow(ctx, ctx.db, input);
     return ctx.db.transaction(async sql => {
         const {id} = await sql.manager.save(sql.manager.create(Restaurant, row));
+        await setRestaurantPhotos(sql, id, admin.id, row.photoUrls);
         return id;
     });
 }
@@ -57,7 +61,7 @@ async function relocate(sql: Sql, row: Restaurant, changes: Partial<RestaurantIn
 
 export async function editRestaurant(
     ctx: Context,
-    _admin: Caller,
+    admin: Caller,
     id: string,
     changes: Partial<RestaurantInput>,
 ): Promise<void> {
@@ -76,5 +80,25 @@ export async function editRestaurant(
                 updatedAt: ctx.clock(),
             },
         );
+        if (photoUrls) {
+            await setRestaurantPhotos(sql, id, admin.id, photoUrls);
+        }
+        if (pin) {
+            await clearPinLocks(sql, id);
+        }
     });
+}
+
+/** Voids what members hold there, in the same transaction. Returns how many. */
+export function closeRestaurant(ctx: Context, id: string): Promise<number> {
+    return ctx.db.transaction(async sql => {
+        await lockRestaurant(sql, id);
+        const now = ctx.clock();
+        await sql.manager.update(Restaurant, {id}, {status: 'closed', updatedAt: now});
+        return voidHeld(sql, {restaurantId: id}, now);
+    });
+}
+
+export async function reopenRestaurant(ctx: Context, id: string): Promise<void> {
+    await ctx.db.manager.update(Restaurant, {id}, {status: 'open', updatedAt: ctx.clock()});
 }

@@ -5,7 +5,7 @@ const importX = require('eslint-plugin-import-x');
 /** What each folder may import from its siblings. A request travels one way along these arrows. */
 const arrows = {
     'app/src': {
-        screens: ['components', 'services', 'stores', 'navigation', 'styles', 'definitions'],
+        screens: ['components', 'services', 'stores', 'navigation', 'styles', 'utils', 'definitions'],
         navigation: ['styles', 'stores', 'utils', 'definitions'],
         components: ['styles', 'utils', 'definitions'],
         services: ['stores', 'utils', 'definitions'],
@@ -34,6 +34,13 @@ const zones = Object.entries(arrows).flatMap(([root, folders]) =>
         except: [folder, ...allowed].map(name => `./${name}`),
     })),
 );
+
+/** Screens and components format and ask through utils, but reach the server and the storage only through services. */
+const plumbing = ['api', 'keychain.ts', 'openStorage.ts', 'storage.ts'];
+zones.push({
+    target: ['./app/src/screens', './app/src/components'],
+    from: plumbing.map(name => `./app/src/utils/${name}`),
+});
 
 module.exports = [
     {ignores: ['dist/', 'coverage/', '**/generated/', 'app/android/', 'app/ios/', '**/.expo/', '**/.cache/']},

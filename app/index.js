@@ -1,2 +1,5 @@
 import 'expo';
 import './src/utils/compatibility';
+import {startApp} from './src/start';
+
+startApp();

@@ -16,4 +16,9 @@ const streams = require.resolve('expo/virtual/streams.js');
 config.serializer.getPolyfills = options =>
     options.platform === 'web' ? getPolyfills(options) : [...getPolyfills(options), streams];
 
+// Hoisted packages lie above Metro's root, and phones drop the "/assets/.." that leads to their pictures.
+const {rewriteRequestUrl} = config.server;
+const hoistedAsset = /^(?:\/assets\/\.\.)?\/(node_modules\/[^?]+\.(?:png|ttf))\?/;
+config.server.rewriteRequestUrl = url => rewriteRequestUrl(url.replace(hoistedAsset, '/assets/?unstable_path=../$1&'));
+
 module.exports = config;

@@ -1,0 +1,62 @@
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, Platform, Pressable, StyleSheet, View} from 'react-native';
+
+import {colors, layout, spacing, touchTarget} from '../styles/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+const tones = {
+    info: {ink: 'white', icon: 'info-circle'},
+    success: {ink: 'white', icon: 'check-circle'},
+    warning: {ink: 'onWarning', icon: 'exclamation-triangle'},
+    danger: {ink: 'white', icon: 'exclamation-circle'},
+} as const;
+
+interface Props {
+    message: string;
+    tone?: keyof typeof tones;
+    icon?: IconName;
+    action?: {label: string; onPress: () => void};
+}
+
+export function Banner({message, tone = 'info', icon, action}: Props): ReactElement {
+    const {ink} = tones[tone];
+    const urgent = tone === 'danger';
+    useEffect(() => {
+        // iOS has no live regions.
+        if (urgent && Platform.OS === 'ios') {
+            AccessibilityInfo.announceForAccessibility(message);
+        }
+    }, [urgent, message]);
+
+    return (
+        <View style={[layout.line, styles.banner, {backgroundColor: colors[tone]}]}>
+            <Icon name={icon ?? tones[tone].icon} size={15} color={colors[ink]} />
+            <Text
+                variant="subtitle"
+                color={ink}
+                role={urgent ? 'alert' : undefined}
+                aria-live="polite"
+                style={styles.message}>
+                {message}
+            </Text>
+            {action && (
+                <Pressable
+                    role="button"
+                    onPress={() => action.onPress()}
+                    style={({pressed}) => [styles.action, layout.centered, pressed && layout.dimmed]}>
+                    <Text variant="subtitle" color={ink} bold style={styles.actionLabel}>
+                        {action.label}
+                    </Text>
+                </Pressable>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: {paddingHorizontal: spacing.m},
+    message: {flex: 1, paddingVertical: 10, fontWeight: '500'},
+    action: {minHeight: touchTarget, minWidth: touchTarget, maxWidth: '40%'},
+    actionLabel: {textDecorationLine: 'underline'},
+});

@@ -1,0 +1,53 @@
+import type {PhotoSize} from '@restaurant-discount/contract';
+import {Image} from 'expo-image';
+import {type ReactElement, useMemo} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {colors, layout} from '../styles/theme';
+import {photoSource} from '../utils/photos';
+import {Icon, type IconName} from './Icon';
+
+interface Props {
+    url: string | null | undefined;
+    /** Gives it its size and corners. */
+    style: StyleProp<ViewStyle>;
+    size?: PhotoSize;
+    /** Only its author or an admin may see it: it is not attached yet, or its review is hidden. */
+    restricted?: boolean;
+    fit?: 'cover' | 'contain';
+    /** Shown while it loads, and when there is none. */
+    icon?: IconName;
+    /** Without one, screen readers skip it. */
+    label?: string;
+}
+
+export function Photo({
+    url,
+    style,
+    size = 'small',
+    restricted = false,
+    fit = 'cover',
+    icon = 'utensils',
+    label,
+}: Props): ReactElement {
+    const source = useMemo(() => (url ? photoSource(url, size, restricted) : undefined), [url, size, restricted]);
+    const access = label ? ({accessible: true, role: 'img', 'aria-label': label} as const) : {'aria-hidden': true};
+    return (
+        <View {...access} style={[styles.frame, layout.centered, style]}>
+            <Icon name={icon} size={size === 'small' ? 22 : 44} color={colors.faint} />
+            {source && (
+                <Image
+                    source={source}
+                    accessibilityLabel=""
+                    recyclingKey={source.uri}
+                    cachePolicy={restricted ? 'memory' : 'memory-disk'}
+                    contentFit={fit}
+                    transition={120}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({frame: {overflow: 'hidden', backgroundColor: colors.section}});

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+
+import {colors, typography} from '../styles/theme';
+
+interface Props extends TextProps {
+    variant?: keyof typeof typography;
+    color?: keyof typeof colors;
+    bold?: boolean;
+    centered?: boolean;
+    /** Screen readers can jump to it. */
+    header?: boolean;
+}
+
+/** The top bar's title is the first level. */
+const headerProps = {role: 'heading', 'aria-level': 2} as const;
+
+export function Text({variant = 'body', color, bold, centered, header, style, ...rest}: Props): ReactElement {
+    return (
+        <NativeText
+            {...((header ?? variant === 'heading') && headerProps)}
+            maxFontSizeMultiplier={variant === 'figure' ? 1.2 : undefined}
+            {...rest}
+            style={[
+                styles.text,
+                typography[variant],
+                color && {color: colors[color]},
+                bold && styles.bold,
+                centered && styles.centered,
+                style,
+            ]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    text: {color: colors.text, flexShrink: 1},
+    bold: {fontWeight: '700'},
+    centered: {textAlign: 'center'},
+});

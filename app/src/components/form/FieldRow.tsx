@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {layout, spacing} from '../../styles/theme';
+import {Text} from '../Text';
+
+interface Props {
+    label: string;
+    error?: string;
+    hint?: string;
+    /** `beside` for a field, `end` for a small control such as a switch, `below` for one that needs the width. */
+    place?: 'beside' | 'end' | 'below';
+    focused?: boolean;
+    children: ReactNode;
+}
+
+/** The label on the left, the control on the right and the error underneath. With large text they stack. */
+export function FieldRow({label, error, hint, place = 'beside', focused, children}: Props): ReactElement {
+    const {fontScale} = useWindowDimensions();
+    const stacked = place === 'below' || (place === 'beside' && fontScale > 1.3);
+    const labelStyle = place === 'end' ? layout.fill : styles.label;
+    const note = error ?? hint;
+    return (
+        <View style={[styles.row, layout.divided]}>
+            <View style={stacked ? styles.stacked : [layout.line, styles.line]}>
+                <Text color={error ? 'danger' : focused ? 'primary' : 'text'} style={!stacked && labelStyle}>
+                    {label}
+                </Text>
+                <View style={!stacked && place === 'beside' && layout.fill}>{children}</View>
+            </View>
+            {note ? (
+                <Text
+                    variant="subtitle"
+                    color={error ? 'danger' : 'muted'}
+                    role={error ? 'alert' : undefined}
+                    style={styles.note}>
+                    {note}
+                </Text>
+            ) : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {paddingHorizontal: spacing.m},
+    line: {minHeight: 52, paddingVertical: spacing.xs},
+    stacked: {paddingTop: 14, paddingBottom: spacing.s, gap: spacing.xs},
+    label: {width: 104},
+    note: {paddingBottom: 10},
+});

@@ -1,0 +1,51 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardAwareScrollView, KeyboardProvider} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {layout, spacing} from '../../styles/theme';
+import {describeFailure} from '../../utils/failureWords';
+import {Banner} from '../Banner';
+import {Button} from '../Button';
+import type {Submission} from './useSubmitForm';
+
+interface Props {
+    form: Submission;
+    submitLabel: string;
+    submitDisabled?: boolean;
+    children: ReactNode;
+    /** Under the submit button. */
+    footer?: ReactNode;
+}
+
+/** Room under the focused field for its error. */
+const keyboardGap = 64;
+
+/** Rows, one submit button, and the failure above it. The focused field stays clear of the keyboard. */
+export function FormScreen({form, submitLabel, submitDisabled, children, footer}: Props): ReactElement {
+    const {bottom} = useSafeAreaInsets();
+    return (
+        <KeyboardProvider>
+            <KeyboardAwareScrollView
+                style={layout.screen}
+                contentContainerStyle={{paddingBottom: bottom}}
+                bottomOffset={keyboardGap}
+                keyboardShouldPersistTaps="handled">
+                {children}
+                {form.failure !== undefined && <Banner tone="danger" message={describeFailure(form.failure)} />}
+                <View style={styles.actions}>
+                    <Button
+                        title={submitLabel}
+                        busy={form.busy}
+                        disabled={submitDisabled}
+                        onPress={form.submit}
+                        testID="submit"
+                    />
+                    {footer}
+                </View>
+            </KeyboardAwareScrollView>
+        </KeyboardProvider>
+    );
+}
+
+const styles = StyleSheet.create({actions: {padding: spacing.m, paddingTop: spacing.l, gap: spacing.s}});

@@ -1,0 +1,88 @@
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import type {ErrorCode} from '@restaurant-discount/contract';
+import {useRef, useState} from 'react';
+import {type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import type {GenericSchema} from 'valibot';
+
+import {reportError} from '../../utils/crashReports';
+import {isRefusal, NoAnswer} from '../../utils/failures';
+
+interface Options<Input extends FieldValues, Output> {
+    /** Usually a route's `body`, so that the form and the server hold the same rules. */
+    schema: GenericSchema<Input, Output>;
+    defaults: NoInfer<DefaultValues<Input>>;
+    onSubmit: (values: Output) => Promise<unknown>;
+    /** Refusals that belong under a field, such as `{email_taken: 'email'}`. */
+    refusalFields?: NoInfer<Partial<Record<ErrorCode, Path<Input>>>>;
+}
+
+export interface Submission {
+    submit: () => Promise<void>;
+    busy: boolean;
+    /** A failure that belongs to no field. */
+    failure: unknown;
+}
+
+export interface SubmitForm<Input extends FieldValues, Output = unknown> extends Submission {
+    fields: UseFormReturn<Input, unknown, Output>;
+    /** Something differs from the defaults. */
+    dirty: boolean;
+}
+
+/** The `type` of a field's error whose message is an error code, not a field problem. */
+export const refusalType = 'refusal';
+
+export function useSubmitForm<Input extends FieldValues, Output>(
+    options: Options<Input, Output>,
+): SubmitForm<Input, Output> {
+    const fields = useForm<Input, unknown, Output>({
+        resolver: valibotResolver(options.schema),
+        defaultValues: options.defaults,
+    });
+    const [failure, setFailure] = useState<unknown>();
+    const sending = useRef(false);
+
+    function showRefusal(thrown: unknown): boolean {
+        if (!isRefusal(thrown)) {
+            return false;
+        }
+        const field = options.refusalFields?.[thrown.code];
+        if (field) {
+            fields.setError(field, {type: refusalType, message: thrown.code}, {shouldFocus: true});
+            return true;
+        }
+        const problems = Object.entries(thrown.details.fields ?? {}).filter(([name]) => name in fields.getValues());
+        problems.forEach(([name, message], index) =>
+            fields.setError(name as Path<Input>, {message}, {shouldFocus: index === 0}),
+        );
+        return problems.length > 0;
+    }
+
+    async function send(values: Output): Promise<void> {
+        try {
+            await options.onSubmit(values);
+        } catch (thrown) {
+            if (!showRefusal(thrown)) {
+                // The message shows by the button, which the keyboard may cover.
+                Keyboard.dismiss();
+                setFailure(thrown);
+            }
+            if (!isRefusal(thrown) && !(thrown instanceof NoAnswer)) {
+                reportError(thrown);
+            }
+        }
+    }
+
+    async function submit(): Promise<void> {
+        if (!sending.current) {
+            sending.current = true;
+            setFailure(undefined);
+            await fields
+                .handleSubmit(send)()
+                .finally(() => (sending.current = false));
+        }
+    }
+
+    return {fields, submit, failure, busy: fields.formState.isSubmitting, dirty: fields.formState.isDirty};
+}

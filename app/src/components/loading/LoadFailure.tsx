@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {NoAnswer} from '../../utils/failures';
+import {describeFailure} from '../../utils/failureWords';
+import {EmptyState} from '../EmptyState';
+
+/** Why there is nothing to show, with a way to try again. */
+export function LoadFailure({failure, onRetry}: {failure: Error; onRetry: () => void}): ReactElement {
+    const {t} = useTranslation();
+    const action = {label: t('common.retry'), onPress: onRetry};
+    return failure instanceof NoAnswer ? (
+        <EmptyState
+            icon="wifi"
+            title={t('common.offlineEmpty.title')}
+            message={t('common.offlineEmpty.message')}
+            action={action}
+        />
+    ) : (
+        <EmptyState
+            icon="exclamation-circle"
+            title={t('common.loadFailed')}
+            message={describeFailure(failure)}
+            action={action}
+        />
+    );
+}

@@ -1,0 +1,19 @@
+/** Data from the server, as a screen shows it. With neither `data` nor `failure`, it is loading. */
+export interface Loaded<Data> {
+    data: Data | undefined;
+    /** Why there is nothing to show. */
+    failure: Error | undefined;
+    /** The data may be out of date: there is no connection, or the last read failed. */
+    offline: boolean;
+    /** When the data was read, by the phone's clock. */
+    readAt: number | undefined;
+    reload: () => Promise<void>;
+}
+
+export interface Paging {
+    hasMore: boolean;
+    moreFailed: boolean;
+    loadMore: () => void;
+}
+
+export type Paged<Item> = Loaded<Item[]> & Paging;

@@ -1,0 +1,2 @@
+export {en} from './en';
+export {zhTW} from './zh-TW';

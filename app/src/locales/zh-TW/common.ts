@@ -1,0 +1,42 @@
+import type {common as english} from '../en/common';
+import type {Translation} from '../translation';
+
+export const common: Translation<typeof english> = {
+    appName: '餐廳優惠',
+    ok: '好',
+    cancel: '取消',
+    close: '關閉',
+    back: '返回',
+    done: '完成',
+    save: '儲存',
+    add: '新增',
+    edit: '編輯',
+    delete: '刪除',
+    retry: '再試一次',
+    signIn: '登入',
+    loading: '載入中',
+    keys: '{{count}} 把鑰匙',
+    stars: '{{stars}} 顆星，滿分 5 顆',
+    noRatings: '尚無評分',
+    tabs: {label: '主要分頁', discover: '探索', map: '地圖', offers: '我的優惠', profile: '會員', admin: '管理'},
+
+    dayPattern: 'yyyy/M/d',
+    justNow: '剛剛',
+    minutesAgo: '{{count}} 分鐘前',
+    hoursAgo: '{{count}} 小時前',
+    daysAgo: '{{count}} 天前',
+
+    offline: '離線中',
+    offlineSince: '離線中 · {{age}}更新',
+    offlineEmpty: {title: '目前沒有網路連線', message: '這支手機還沒有存下資料，連上網路後會自動載入。'},
+    loadFailed: '無法載入',
+    moreFailed: '無法載入其餘內容。',
+    failed: '操作沒有成功',
+    noAnswer: '無法連線，請檢查網路後再試一次。',
+    unexpected: '發生錯誤，請再試一次。',
+    crashed: {title: '這個畫面發生問題', message: '你的鑰匙和優惠都不受影響。', leave: '返回'},
+    discard: {title: '要捨棄變更嗎？', message: '你輸入的內容還沒有儲存。', confirm: '捨棄', keep: '繼續編輯'},
+    showTyped: '顯示輸入內容',
+    hideTyped: '隱藏輸入內容',
+    clearSearch: '清除搜尋',
+};

@@ -1,0 +1,73 @@
+import {Navigation} from 'react-native-navigation';
+
+import {reportError} from '../utils/crashReports';
+import {barOf} from './bars';
+import type {Command, Driver} from './definitions';
+import {useLayout} from './layout';
+import {idOf, keyOf, modalLayout, nextGeneration, rootLayout, screenLayout} from './native/layouts';
+import {nativeScreen, noteClosed} from './native/NativeScreen';
+import {actionButtonId, baseOptions, tabOptions} from './native/options';
+
+type Step = () => unknown;
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** The library's calls for a command. Ids are worked out now, since a rebuild may come before a step's turn. */
+function stepsOf(command: Command): Step[] {
+    switch (command.type) {
+        case 'rebuild': {
+            nextGeneration();
+            const root = rootLayout(command.layout);
+            const modals = command.layout.modals.flatMap(stack => stepsOf({type: 'present', stack}));
+            return [() => Navigation.setRoot({root}), ...modals];
+        }
+        case 'push':
+            return [Navigation.push.bind(Navigation, idOf(command.stack.key), screenLayout(command.entry))];
+        case 'pop':
+            return [Navigation.pop.bind(Navigation, idOf(command.entry.key))];
+        case 'popToRoot':
+            return [Navigation.popToRoot.bind(Navigation, idOf(command.stack.entries[0]?.key ?? ''))];
+        case 'present':
+            return [Navigation.showModal.bind(Navigation, modalLayout(command.stack))];
+        case 'dismiss':
+            return [Navigation.dismissModal.bind(Navigation, idOf(command.stack.entries[0]?.key ?? ''))];
+        case 'selectTab':
+            return [
+                Navigation.mergeOptions.bind(Navigation, idOf('tabs'), {bottomTabs: {currentTabIndex: command.index}}),
+            ];
+        case 'labelTabs':
+            return command.tabs.map(({key}) => Navigation.mergeOptions.bind(Navigation, idOf(key), tabOptions(key)));
+    }
+}
+
+export const driver: Driver = {
+    start({names, Frame, onLaunch, onLeave}) {
+        names.forEach(name => Navigation.registerComponent(name, () => nativeScreen(Frame)));
+
+        const events = Navigation.events();
+        events.registerScreenPoppedListener(({componentId}) => noteClosed(componentId));
+        events.registerBottomTabPressedListener(({tabIndex}) => selectTab(tabIndex));
+        events.registerBottomTabSelectedListener(({selectedTabIndex}) => selectTab(selectedTabIndex));
+        events.registerNavigationButtonPressedListener(({componentId, buttonId}) => {
+            const key = keyOf(componentId) ?? '';
+            return buttonId === actionButtonId ? barOf(key).action?.onPress() : onLeave(key);
+        });
+        // Android calls this again when it makes the activity anew.
+        events.registerAppLaunchedListener(() => {
+            Navigation.setDefaultOptions(baseOptions);
+            onLaunch();
+        });
+    },
+
+    // One step at a time: iOS drops a modal that is shown while another is still closing.
+    async perform(command) {
+        for (const step of stepsOf(command)) {
+            queue = queue.then(step).catch(reportError);
+        }
+        await queue;
+    },
+};
+
+function selectTab(index: number): void {
+    useLayout.setState(({tabs, currentTab}) => ({currentTab: tabs[index]?.key ?? currentTab}));
+}

@@ -1,0 +1,80 @@
+import {createContext, useContext, useEffect, useEffectEvent, useMemo} from 'react';
+
+import {confirmDestructive} from '../utils/dialogs';
+import {i18n} from '../utils/i18n';
+import {type BarAction, changeBar} from './bars';
+import {close, type Destination, leave, open, requireSignIn, switchTab} from './commands';
+
+/** The key of the screen that a component is in. */
+export const ScreenKey = createContext('');
+
+interface Navigator {
+    open: typeof open;
+    switchTab: typeof switchTab;
+    requireSignIn: typeof requireSignIn;
+    /** Closes this screen without asking. */
+    close: () => Promise<void>;
+    /** Closes this screen as Cancel does, asking first if it is guarded. */
+    leave: () => Promise<void>;
+    /** Closes this screen and opens another. */
+    replace: (...destination: Destination) => Promise<void>;
+}
+
+export function useNavigator(): Navigator {
+    const key = useContext(ScreenKey);
+    return useMemo(
+        () => ({
+            open,
+            switchTab,
+            requireSignIn,
+            close: () => close(key),
+            leave: () => leave(key),
+            replace: async (...destination) => {
+                await Promise.all([close(key), open(...destination)]);
+            },
+        }),
+        [key],
+    );
+}
+
+/** Sets a title in place of the registered one. */
+export function useTitle(title: string | undefined): void {
+    const key = useContext(ScreenKey);
+    useEffect(() => {
+        changeBar(key, {title});
+        return () => changeBar(key, {title: undefined});
+    }, [key, title]);
+}
+
+/** Puts a button at the top right. */
+export function useBarAction(action: BarAction | undefined): void {
+    const key = useContext(ScreenKey);
+    const {label, icon, disabled} = action ?? {};
+    const press = useEffectEvent(() => action?.onPress());
+    useEffect(() => {
+        changeBar(key, {action: label === undefined ? undefined : {label, icon, disabled, onPress: () => press()}});
+        return () => changeBar(key, {action: undefined});
+    }, [key, label, icon, disabled]);
+}
+
+/** While `active`, Cancel and Back leave only if `mayLeave` agrees. */
+export function useLeaveGuard(active: boolean, mayLeave: () => boolean | Promise<boolean>): void {
+    const key = useContext(ScreenKey);
+    const ask = useEffectEvent(mayLeave);
+    useEffect(() => {
+        changeBar(key, {mayLeave: active ? () => ask() : undefined});
+        return () => changeBar(key, {mayLeave: undefined});
+    }, [key, active]);
+}
+
+/** While there are unsaved changes, Cancel and Back ask before discarding them. */
+export function useDiscardGuard(unsaved: boolean): void {
+    useLeaveGuard(unsaved, () =>
+        confirmDestructive({
+            title: i18n.t('common.discard.title'),
+            message: i18n.t('common.discard.message'),
+            confirmLabel: i18n.t('common.discard.confirm'),
+            cancelLabel: i18n.t('common.discard.keep'),
+        }),
+    );
+}

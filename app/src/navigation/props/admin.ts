@@ -1,0 +1,3 @@
+export interface AdminScreens {
+    'Admin/Home': object;
+}

@@ -1,0 +1,5 @@
+export interface DiscoverScreens {
+    'Restaurants/Discover': object;
+    'Restaurants/Map': object;
+    'Restaurants/Filter': object;
+}

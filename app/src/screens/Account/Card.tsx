@@ -1,0 +1,3 @@
+export default function CardScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function NameScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function PasswordScreen(): null {
+    return null;
+}

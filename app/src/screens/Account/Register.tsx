@@ -1,0 +1,55 @@
+import {routes, textLimits, useRules} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FormHeading} from '../../components/form/FormHeading';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import type {PropsOf} from '../../navigation/definitions';
+import {useDiscardGuard} from '../../navigation/hooks';
+import {register} from '../../services/session';
+
+export default function RegisterScreen({email = ''}: PropsOf<'Account/Register'>): ReactElement {
+    const {t} = useTranslation();
+    const form = useSubmitForm({
+        schema: routes.register.body,
+        defaults: {displayName: '', email, password: ''},
+        refusalFields: {email_taken: 'email'},
+        onSubmit: register,
+    });
+    useDiscardGuard(form.dirty);
+
+    return (
+        <FormScreen form={form} submitLabel={t('account.register.submit')}>
+            <FormHeading
+                icon="key"
+                title={t('account.register.heading', {keys: useRules.startingKeys})}
+                lead={t('account.register.lead')}
+            />
+            <TextRow
+                form={form}
+                name="displayName"
+                label={t('account.displayName')}
+                placeholder={t('account.displayNameHint')}
+                next="email"
+            />
+            <TextRow
+                form={form}
+                name="email"
+                kind="email"
+                label={t('account.email')}
+                placeholder={t('account.emailExample')}
+                next="password"
+            />
+            <TextRow
+                form={form}
+                name="password"
+                kind="newPassword"
+                label={t('account.password')}
+                placeholder={t('account.passwordHint', {min: textLimits.password.min})}
+                next="submit"
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,3 @@
+export default function ResetScreen(): null {
+    return null;
+}

@@ -1,0 +1,58 @@
+import {routes} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FormHeading} from '../../components/form/FormHeading';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import type {PropsOf} from '../../navigation/definitions';
+import {useNavigator} from '../../navigation/hooks';
+import {signIn} from '../../services/session';
+
+export default function SignInScreen({ended}: PropsOf<'Account/SignIn'>): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const form = useSubmitForm({schema: routes.login.body, defaults: {email: '', password: ''}, onSubmit: signIn});
+    const typed = (): {email: string} => ({email: form.fields.getValues('email')});
+
+    const otherWays = (
+        <>
+            <Button
+                kind="outline"
+                title={t('account.signIn.register')}
+                onPress={() => navigator.open('Account/Register', typed())}
+            />
+            <Button
+                kind="clear"
+                compact
+                title={t('account.signIn.forgot')}
+                onPress={() => navigator.open('Account/Reset', typed())}
+            />
+        </>
+    );
+    return (
+        <FormScreen form={form} submitLabel={t('common.signIn')} footer={otherWays}>
+            {ended && <Banner message={t('account.signIn.ended')} />}
+            <FormHeading icon="utensils" title={t('account.signIn.heading')} lead={t('account.signIn.lead')} />
+            <TextRow
+                form={form}
+                name="email"
+                kind="email"
+                label={t('account.email')}
+                placeholder={t('account.emailExample')}
+                next="password"
+            />
+            <TextRow
+                form={form}
+                name="password"
+                kind="password"
+                label={t('account.password')}
+                placeholder={t('account.signIn.passwordHint')}
+                next="submit"
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,3 @@
+export default function KeysScreen(): null {
+    return null;
+}

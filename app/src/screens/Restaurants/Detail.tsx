@@ -1,0 +1,3 @@
+export default function DetailScreen(): null {
+    return null;
+}

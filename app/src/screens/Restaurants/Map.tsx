@@ -1,0 +1,3 @@
+export default function MapScreen(): null {
+    return null;
+}

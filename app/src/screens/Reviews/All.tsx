@@ -1,0 +1,3 @@
+export default function AllScreen(): null {
+    return null;
+}

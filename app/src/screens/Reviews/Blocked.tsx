@@ -1,0 +1,3 @@
+export default function BlockedScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function ReadScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export default function ReportScreen(): null {
+    return null;
+}

@@ -1,0 +1,114 @@
+import {type Page, type Reply, type Route, routes} from '@restaurant-discount/contract';
+import {hashKey, type QueryKey, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useCallback, useMemo, useRef} from 'react';
+
+import type {Loaded, Paged} from '../../definitions/loading';
+import {useOnline} from '../../stores/connection';
+import {useSession} from '../../stores/session';
+import {type Address, type Argument, callApi, readCatalogue, type TaggedCatalogue} from '../../utils/api/client';
+import {isRefusal} from '../../utils/failures';
+import {useOnAppear} from '../../utils/visibility';
+import {queryClient} from './client';
+import {keyOf, type KeyParts, pagedKeyOf} from './keys';
+import {restoreQuery} from './persistence';
+
+type ReadOptions<R extends Route> = Address<R> & {enabled?: boolean};
+type LooseOptions = KeyParts & {enabled?: boolean};
+type ItemOf<R extends Route> = Reply<R> extends Page<infer Item> ? Item : never;
+type Progress = Pick<UseQueryResult, 'error' | 'dataUpdatedAt'> & {
+    refetch: (options: {cancelRefetch: boolean}) => Promise<unknown>;
+};
+
+function read(route: Route, {params, query}: KeyParts, signal: AbortSignal): Promise<unknown> {
+    return callApi(route, {params, query, signal} as never);
+}
+
+/** Brings in what is stored under the key, and says whether the route may be read now. */
+function usePrepared(route: Route, queryKey: QueryKey, wanted = true): boolean {
+    const signedIn = useSession(session => session.member !== null);
+    const restored = useRef('');
+    const hash = hashKey(queryKey);
+    if (restored.current !== hash) {
+        restored.current = hash;
+        restoreQuery(queryClient, queryKey);
+    }
+    return wanted && (signedIn || route.access === 'public' || route.access === 'open');
+}
+
+function useLoaded<Data>(
+    data: Data | undefined,
+    {error, dataUpdatedAt, refetch}: Progress,
+    enabled: boolean,
+): Loaded<Data> {
+    const online = useOnline();
+    const reload = useCallback(async () => {
+        if (enabled) {
+            await refetch({cancelRefetch: false});
+        }
+    }, [enabled, refetch]);
+    useOnAppear(reload, {again: true});
+
+    // A copy stands in when a read fails, but not when the server says that the thing is gone.
+    const shown = isRefusal(error, 'not_found', 'forbidden') ? undefined : data;
+    return {
+        data: shown,
+        failure: shown === undefined && enabled ? (error ?? undefined) : undefined,
+        offline: !online || error !== null,
+        readAt: shown === undefined ? undefined : dataUpdatedAt,
+        reload,
+    };
+}
+
+/** Reads a route, and again when the screen reappears, the app returns or the connection does. */
+export function useRouteQuery<R extends Route>(route: R, ...[given]: Argument<ReadOptions<R>>): Loaded<Reply<R>> {
+    const options = (given ?? {}) as LooseOptions;
+    const queryKey = keyOf(route, options);
+    const enabled = usePrepared(route, queryKey, options.enabled);
+    const result = useQuery({queryKey, enabled, queryFn: ({signal}) => read(route, options, signal)});
+    return useLoaded(result.data as Reply<R> | undefined, result, enabled);
+}
+
+/** The same for a list that comes in pages. */
+export function usePagedRoute<R extends Route>(route: R, ...[given]: Argument<ReadOptions<R>>): Paged<ItemOf<R>> {
+    const options = (given ?? {}) as LooseOptions;
+    const queryKey = pagedKeyOf(route, options);
+    const enabled = usePrepared(route, queryKey, options.enabled);
+    const result = useInfiniteQuery({
+        queryKey,
+        enabled,
+        initialPageParam: null as string | null,
+        queryFn: async ({pageParam, signal}) => {
+            const query = {...options.query, after: pageParam ?? undefined};
+            return (await read(route, {params: options.params, query}, signal)) as Page<ItemOf<R>>;
+        },
+        getNextPageParam: page => page.next,
+    });
+    const items = useMemo(() => result.data?.pages.flatMap(page => page.items), [result.data]);
+
+    async function loadMore(): Promise<void> {
+        // Asking during a reload only joins it, so the page is asked for after it.
+        if (result.isRefetching) {
+            await result.refetch({cancelRefetch: false});
+        }
+        await result.fetchNextPage({cancelRefetch: false});
+    }
+
+    return {
+        ...useLoaded(items, result, enabled),
+        hasMore: result.hasNextPage,
+        moreFailed: result.isError && !result.isFetching,
+        loadMore: () => result.hasNextPage && loadMore(),
+    };
+}
+
+/** Every open restaurant. An unchanged catalogue costs a 304, and stays the very same object. */
+export function useCatalogue(): Loaded<TaggedCatalogue> {
+    const queryKey = keyOf(routes.catalogue);
+    const enabled = usePrepared(routes.catalogue, queryKey);
+    const result = useQuery({
+        queryKey,
+        gcTime: Infinity,
+        queryFn: ({signal}) => readCatalogue(queryClient.getQueryData(queryKey), signal),
+    });
+    return useLoaded(result.data, result, enabled);
+}

@@ -1,0 +1,86 @@
+import {routes} from '@restaurant-discount/contract';
+import type {InfiniteData, Query, QueryClient, QueryKey} from '@tanstack/react-query';
+
+import {isRefusal} from '../../utils/failures';
+import {isKeyOf} from './keys';
+import {openShelf, type Shelf} from './shelf';
+
+/** Only the routes in these lists reach the phone's storage. The first are the same for everyone. */
+const sharedRoutes = [routes.catalogue, routes.campaign, routes.operator];
+const ownRoutes = [routes.myRedemptions, routes.redemption, routes.myKeys, routes.myReviews];
+const browsedRoutes = [routes.restaurant, routes.reviews, routes.review];
+
+const storedPages = 5;
+
+// Three shelves, so that browsing many restaurants never pushes out the catalogue or the member's offers.
+const shared = openShelf('shared-replies', sharedRoutes.length);
+const own = openShelf('own-replies', 40);
+const browsed = openShelf('browsed-replies', 80);
+
+const lastStored = new WeakMap<object, unknown>();
+
+export function isShared(key: QueryKey): boolean {
+    return isKeyOf(key, sharedRoutes);
+}
+
+function shelfOf(key: QueryKey): Shelf | undefined {
+    if (isShared(key)) {
+        return shared;
+    }
+    if (isKeyOf(key, ownRoutes)) {
+        return own;
+    }
+    return isKeyOf(key, browsedRoutes) ? browsed : undefined;
+}
+
+function trimmed(data: unknown): unknown {
+    const {pages, pageParams} = data as Partial<InfiniteData<unknown>>;
+    return pages && pageParams
+        ? {pages: pages.slice(0, storedPages), pageParams: pageParams.slice(0, storedPages)}
+        : data;
+}
+
+function store(shelf: Shelf, query: Query): void {
+    const {data, dataUpdatedAt} = query.state;
+    if (lastStored.get(query) === data) {
+        shelf.touch(query.queryHash, dataUpdatedAt);
+    } else {
+        lastStored.set(query, data);
+        shelf.put(query.queryHash, trimmed(data), dataUpdatedAt);
+    }
+}
+
+export function persistQueries(client: QueryClient): void {
+    client.getQueryCache().subscribe(event => {
+        const shelf = shelfOf(event.query.queryKey);
+        if (!shelf || event.type !== 'updated') {
+            return;
+        }
+        if (event.action.type === 'success') {
+            store(shelf, event.query);
+        } else if (event.action.type === 'error' && isRefusal(event.action.error, 'not_found')) {
+            lastStored.delete(event.query);
+            shelf.remove(event.query.queryHash);
+        }
+    });
+}
+
+/** Fills an empty query from storage. It is synchronous, so a screen's first frame already has its rows. */
+export function restoreQuery(client: QueryClient, queryKey: QueryKey): void {
+    const shelf = shelfOf(queryKey);
+    if (!shelf || client.getQueryData(queryKey) !== undefined) {
+        return;
+    }
+    const query = client.getQueryCache().build(client, {queryKey});
+    const stored = shelf.take(query.queryHash);
+    if (stored) {
+        lastStored.set(query, stored.data);
+        query.setData(stored.data, {updatedAt: stored.readAt, manual: true});
+    }
+}
+
+/** Restaurants and reviews go too: they hold the member's own offers and hidden review. */
+export function wipeMemberQueries(): void {
+    own.clear();
+    browsed.clear();
+}

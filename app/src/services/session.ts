@@ -1,0 +1,109 @@
+import {type Language, type MemberView, routes, type Sent, type SignedIn} from '@restaurant-discount/contract';
+import {QueryObserver} from '@tanstack/react-query';
+
+import {setLanguage, useLanguageStore} from '../stores/language';
+import {useSession} from '../stores/session';
+import {callApi} from '../utils/api/client';
+import {signInRefusals} from '../utils/api/events';
+import {dropTokens, keepTokens, resumeTokens} from '../utils/api/tokens';
+import {memberStorage, readJson, writeJson} from '../utils/storage';
+import {forgetMemberQueries, invalidate, queryClient} from './queries/client';
+import {keyOf} from './queries/keys';
+
+const storageKey = 'member';
+
+function showMember(member: MemberView): void {
+    writeJson(memberStorage, storageKey, member);
+    useSession.setState({member, refused: false});
+}
+
+function forgetMember(refused: boolean): void {
+    useSession.setState({member: null, refused});
+    memberStorage.clear();
+    forgetMemberQueries();
+}
+
+/** Keeps the member in step with the server, whichever screen is open, and follows a refusal of the sign-in. */
+export function watchSession(): void {
+    signInRefusals.listen(() => forgetMember(true));
+
+    const observer = new QueryObserver(queryClient, {
+        queryKey: keyOf(routes.me),
+        queryFn: ({signal}) => callApi(routes.me, {signal}),
+        enabled: () => useSession.getState().member !== null,
+    });
+    observer.subscribe(({data}) => {
+        const {member} = useSession.getState();
+        if (data && member && data !== member) {
+            showMember(data);
+        }
+    });
+}
+
+function adopt(member: MemberView): void {
+    queryClient.setQueryData(keyOf(routes.me), member);
+    showMember(member);
+}
+
+/** Takes up the last sign-in from the phone alone, so that it works offline and never holds up the launch. */
+export async function restoreSession(): Promise<void> {
+    const member = readJson<MemberView>(memberStorage, storageKey);
+    if (!member) {
+        // iOS keeps the keychain when an app is removed.
+        void dropTokens();
+    } else if (await resumeTokens()) {
+        adopt(member);
+        void invalidate(routes.me);
+    } else {
+        await endSession();
+    }
+}
+
+/** Starts a sign-in from the server's reply. The Sign in modal then closes by itself. */
+export async function beginSession({member, ...tokens}: SignedIn): Promise<void> {
+    await keepTokens(tokens);
+    memberStorage.clear();
+    adopt(member);
+    void queryClient.invalidateQueries();
+}
+
+/** Forgets the member on this phone, with their cache and drafts. Returns the refresh token that it held. */
+export function endSession(): Promise<string | undefined> {
+    const dropped = dropTokens();
+    forgetMember(false);
+    return dropped;
+}
+
+export async function signIn(body: Sent<typeof routes.login, 'body'>): Promise<void> {
+    await beginSession(await callApi(routes.login, {body}));
+}
+
+export async function register(details: Sent<typeof routes.register, 'body'>): Promise<void> {
+    const {language} = useLanguageStore.getState();
+    await beginSession(await callApi(routes.register, {body: {...details, language}}));
+}
+
+/** Works offline too: the server is told if it can be reached. */
+export async function signOut(): Promise<void> {
+    const refreshToken = await endSession();
+    if (refreshToken) {
+        callApi(routes.logout, {body: {refreshToken}}).catch(() => {});
+    }
+}
+
+/** Shows what a reply said of the member, such as `{keys}`, at once. A slower, older read cannot undo it. */
+export function updateMember(changes: Partial<MemberView>): void {
+    const {member} = useSession.getState();
+    if (member) {
+        adopt({...member, ...changes});
+        void invalidate(routes.me);
+    }
+}
+
+/** The phone's choice is what counts, so a failure to tell the server is not shown. */
+export function chooseLanguage(language: Language): void {
+    setLanguage(language);
+    if (useSession.getState().member) {
+        callApi(routes.editMe, {body: {language}}).catch(() => {});
+    }
+}

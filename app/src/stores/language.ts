@@ -1,0 +1,26 @@
+import {type Language, languages} from '@restaurant-discount/contract';
+import {create} from 'zustand';
+
+import {deviceLanguage, i18n} from '../utils/i18n';
+import {deviceStorage} from '../utils/storage';
+
+const storageKey = 'language';
+
+export const useLanguageStore = create<{language: Language}>(() => {
+    const chosen = deviceStorage.getItem(storageKey);
+    return {language: languages.find(language => language === chosen) ?? deviceLanguage()};
+});
+
+export function useLanguage(): Language {
+    return useLanguageStore(state => state.language);
+}
+
+export function startLanguage(): void {
+    void i18n.changeLanguage(useLanguageStore.getState().language);
+}
+
+export function setLanguage(language: Language): void {
+    deviceStorage.setItem(storageKey, language);
+    void i18n.changeLanguage(language);
+    useLanguageStore.setState({language});
+}

@@ -1,0 +1,79 @@
+import {createTheme} from '@rneui/themed';
+import {StyleSheet} from 'react-native';
+
+export const colors = {
+    primary: '#1a6fb5',
+    primaryTint: '#eef5fb',
+    success: '#2e7d32',
+    successTint: '#eef7ee',
+    danger: '#c82333',
+    dangerTint: '#fdf0f1',
+    info: '#117a8b',
+    warning: '#ffc107',
+    onWarning: '#343a40',
+    star: '#c77700',
+    text: '#1c1c1e',
+    muted: '#666666',
+    placeholder: '#757575',
+    /** Chevrons and empty stars. Too pale for text. */
+    faint: '#a8a8ad',
+    divider: '#d1d1d6',
+    section: '#eeeeee',
+    pressed: '#e5e5ea',
+    white: '#ffffff',
+    black: '#000000',
+    scrim: 'rgba(0, 0, 0, 0.45)',
+} as const;
+
+export const spacing = {xs: 4, s: 8, m: 16, l: 24, xl: 32} as const;
+
+export const radius = {small: 6, box: 10, sheet: 16, round: 999} as const;
+
+/** The least height and width of anything that can be tapped. */
+export const touchTarget = 44;
+
+export const typography = StyleSheet.create({
+    figure: {fontSize: 48, fontWeight: '700', fontVariant: ['tabular-nums']},
+    heading: {fontSize: 24, fontWeight: '700'},
+    title: {fontSize: 17, fontWeight: '600'},
+    body: {fontSize: 16, lineHeight: 23},
+    subtitle: {fontSize: 14, lineHeight: 20, color: colors.muted},
+    caption: {fontSize: 12, lineHeight: 17, color: colors.muted},
+});
+
+/** A text field. Its label shows the focus, so the browser's own outline is off. */
+export const inputText = {
+    minWidth: 0,
+    padding: 0,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+} as const;
+
+export const layout = StyleSheet.create({
+    screen: {flex: 1, backgroundColor: colors.white},
+    fill: {flex: 1},
+    /** A padded column of things. */
+    block: {padding: spacing.m, gap: spacing.m},
+    /** Things side by side. */
+    line: {flexDirection: 'row', alignItems: 'center', gap: spacing.s},
+    wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.s},
+    centered: {alignItems: 'center', justifyContent: 'center'},
+    divided: {borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.divider},
+    pressed: {backgroundColor: colors.pressed},
+    dimmed: {opacity: 0.6},
+});
+
+export const kitTheme = createTheme({
+    mode: 'light',
+    lightColors: {
+        primary: colors.primary,
+        success: colors.success,
+        error: colors.danger,
+        warning: colors.warning,
+        divider: colors.divider,
+        disabled: colors.section,
+        background: colors.white,
+    },
+});

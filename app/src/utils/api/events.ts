@@ -1,0 +1,18 @@
+interface Channel<Value> {
+    listen: (listener: (value: Value) => void) => void;
+    emit: (value: Value) => void;
+}
+
+function channel<Value>(): Channel<Value> {
+    const listeners: ((value: Value) => void)[] = [];
+    return {
+        listen: listener => listeners.push(listener),
+        emit: value => listeners.forEach(listener => listener(value)),
+    };
+}
+
+/** How each call ended, as far as the connection goes. */
+export const contacts = channel<'answered' | 'read_lost' | 'write_lost'>();
+
+/** The server has refused this phone's sign-in. */
+export const signInRefusals = channel<void>();

@@ -1,0 +1,38 @@
+import type {ErrorBody, ErrorCode} from '@restaurant-discount/contract';
+
+/** The server answered, and said no. */
+export class Refusal extends Error {
+    override readonly name = 'Refusal';
+    readonly status: number;
+    readonly code: ErrorCode;
+    /** The whole error: `fields`, `lockedUntil`, `keyCost`, `retryAfterSeconds`. */
+    readonly details: ErrorBody;
+
+    constructor(status: number, details: ErrorBody) {
+        super(details.code);
+        this.status = status;
+        this.code = details.code;
+        this.details = details;
+    }
+}
+
+/** No reply came from our server, so whether the call took effect is unknown. */
+export class NoAnswer extends Error {
+    override readonly name = 'NoAnswer';
+    readonly reason: 'network' | 'timeout' | 'cancelled';
+
+    constructor(reason: NoAnswer['reason']) {
+        super(reason);
+        this.reason = reason;
+    }
+}
+
+/** Whether the server refused, with one of these codes if any are given. */
+export function isRefusal(failure: unknown, ...codes: ErrorCode[]): failure is Refusal {
+    return failure instanceof Refusal && (codes.length === 0 || codes.includes(failure.code));
+}
+
+/** Whether the call may have taken effect all the same: there was no reply, or the server broke while answering. */
+export function isUncertain(failure: unknown): boolean {
+    return failure instanceof NoAnswer || (isRefusal(failure) && failure.status >= 500);
+}

@@ -19,3 +19,6 @@ export interface Size {
 }
 
 export type Bounds = [west: number, south: number, east: number, north: number];
+
+/** `unasked`: there is no permission, and none was asked for this time. `unavailable`: no fix came in time. */
+export type NoPosition = 'unasked' | 'denied' | 'unavailable';

@@ -2,4 +2,5 @@ export interface DiscoverScreens {
     'Restaurants/Discover': object;
     'Restaurants/Map': object;
     'Restaurants/Filter': object;
+    'Restaurants/Preview': {restaurantIds: string[]};
 }

@@ -1,3 +1,50 @@
-export default function MapScreen(): null {
-    return null;
+import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {Pending, SourceFrame} from '../../components/loading/LoadedScreen';
+import type {Size} from '../../definitions/geography';
+import {askForPositionOnce} from '../../services/location';
+import {colors, layout} from '../../styles/theme';
+import {useOnAppear} from '../../utils/visibility';
+import {FilterBar} from './Browse/FilterBar';
+import {useResults, useWhileShown} from './Browse/hooks';
+import {NoResults} from './Browse/NoResults';
+import {PinMap} from './Map/PinMap';
+
+export default function MapScreen(): ReactElement {
+    const {t} = useTranslation();
+    const results = useResults();
+    const {catalogue, items, selection, query} = results;
+    const [size, setSize] = useState<Size>();
+    useOnAppear(askForPositionOnce);
+
+    // Clustering is the slow step, so it follows the chips and the field instead of holding them up.
+    const found = useDeferredValue(
+        useWhileShown(useMemo(() => ({items, selection, query}), [items, selection, query])),
+    );
+
+    const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={layout.block} />;
+    return (
+        <SourceFrame source={catalogue}>
+            <FilterBar results={results} />
+            <View
+                testID="map-area"
+                style={layout.fill}
+                onLayout={({nativeEvent}) => nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)}>
+                {size && <PinMap found={found} size={size} />}
+                {items.length === 0 && (
+                    <View style={styles.over}>
+                        {catalogue.data ? (
+                            <NoResults results={results} />
+                        ) : (
+                            <Pending source={catalogue} skeleton={spinner} />
+                        )}
+                    </View>
+                )}
+            </View>
+        </SourceFrame>
+    );
 }
+
+const styles = StyleSheet.create({over: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none'}});

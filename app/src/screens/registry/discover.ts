@@ -13,4 +13,9 @@ export const discoverScreens: Registry<DiscoverScreens> = {
         title: 'discover.filter.title',
         load: () => require('../Restaurants/Filter').default,
     },
+    'Restaurants/Preview': {
+        opens: 'sheet',
+        title: 'discover.map.preview',
+        load: () => require('../Restaurants/Preview').default,
+    },
 };

@@ -8,6 +8,8 @@ import {boundsOf, cameraAround, toScreen, zoomLimits} from './projection';
 export interface Pin extends Position {
     key: string;
     count: number;
+    /** Its restaurant, when it has just one. */
+    only?: CatalogueItem;
     items: () => CatalogueItem[];
 }
 
@@ -41,7 +43,14 @@ export function pinsInView(clusters: Clusters, camera: Camera, size: Size): Pin[
     return level.getClusters(boundsOf(camera, size, radius), levelOf(camera)).map(({geometry, properties}) => {
         const [lng, lat] = geometry.coordinates as [number, number];
         if (!('cluster' in properties)) {
-            return {key: properties.id, lat, lng, count: 1, items: () => [properties]};
+            return {
+                key: properties.id + properties.category,
+                lat,
+                lng,
+                count: 1,
+                only: properties,
+                items: () => [properties],
+            };
         }
         const {cluster_id: id, point_count: count} = properties;
         const items = (): CatalogueItem[] => level.getLeaves(id, Infinity).map(leaf => leaf.properties);

@@ -1,0 +1,42 @@
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../../components/Banner';
+import {dismissLocationTrouble} from '../../../services/location';
+import {useLocation} from '../../../stores/location';
+import {formatDay} from '../../../utils/formats';
+import {openLocationSettings} from '../../../utils/location';
+import {useIsShown} from '../../../utils/visibility';
+import type {Results} from './hooks';
+
+/** Why a tap on "Near me" brought no position. It goes when it is answered, or when the diner moves on. */
+function LocationTrouble({trouble}: {trouble: 'denied' | 'unavailable'}): ReactElement {
+    const {t} = useTranslation();
+    const shown = useIsShown();
+    useEffect(() => (shown ? dismissLocationTrouble : undefined), [shown]);
+    const toSettings = trouble === 'denied' ? openLocationSettings : undefined;
+    function answer(): void {
+        dismissLocationTrouble();
+        void toSettings?.();
+    }
+    const label = toSettings ? t('discover.location.settings') : t('common.ok');
+    return (
+        <Banner icon="location-arrow" message={t(`discover.location.${trouble}`)} action={{label, onPress: answer}} />
+    );
+}
+
+/** What the diner should know before trusting the results. */
+export function Notices({results}: {results: Results}): ReactElement {
+    const {t} = useTranslation();
+    const trouble = useLocation(state => state.trouble);
+    const {offersDay, catalogue, isNear, query} = results;
+    return (
+        <>
+            {trouble && <LocationTrouble trouble={trouble} />}
+            {offersDay && catalogue.offline && (
+                <Banner icon="history" message={t('discover.pastOffers', {day: formatDay(offersDay)})} />
+            )}
+            {isNear && <Banner icon="search" message={t('discover.nearNote', {query: query.trim()})} />}
+        </>
+    );
+}

@@ -1,0 +1,107 @@
+import {type ReactElement, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+
+import {PinMark} from '../../../components/restaurants/PinMark';
+import {Text} from '../../../components/Text';
+import type {Position} from '../../../definitions/geography';
+import {boundsOf, dragged, isWithin, toScreen, zoomed} from '../../../services/map/projection';
+import {mapColors} from '../../../styles/kinds';
+import {colors, layout, radius, spacing, touchTarget} from '../../../styles/theme';
+import {Outlines} from './Outlines';
+import type {SurfaceProps} from './surface';
+
+const dotSide = 18;
+
+interface Wheel {
+    deltaY: number;
+    clientX: number;
+    clientY: number;
+    currentTarget: {getBoundingClientRect: () => {left: number; top: number}};
+}
+
+/** The same pins over district outlines, for where there is no native map. It calls no tile service. */
+export function DrawnMap({camera, size, pins, position, labelOf, onMove, onPin}: SurfaceProps): ReactElement {
+    const {t} = useTranslation();
+    // A pin travels with the finger that drags the map, so a browser would take the release for a tap on it.
+    const wasDragged = useRef(false);
+
+    const gesture = useMemo(() => {
+        const pan = Gesture.Pan()
+            .runOnJS(true)
+            .averageTouches(true)
+            .onChange(({changeX, changeY}) => {
+                wasDragged.current = true;
+                onMove(last => dragged(last, {x: changeX, y: changeY}));
+            })
+            .onFinalize(() => setTimeout(() => (wasDragged.current = false)));
+        const pinch = Gesture.Pinch()
+            .runOnJS(true)
+            .onChange(({scaleChange, focalX, focalY}) =>
+                onMove(last => zoomed(last, Math.log2(scaleChange), size, {x: focalX, y: focalY})),
+            );
+        return Gesture.Simultaneous(pan, pinch);
+    }, [onMove, size]);
+
+    /** Only a browser sends this. */
+    function onWheel({deltaY, clientX, clientY, currentTarget}: Wheel): void {
+        const {left, top} = currentTarget.getBoundingClientRect();
+        onMove(last => zoomed(last, -deltaY / 240, size, {x: clientX - left, y: clientY - top}));
+    }
+
+    function centredOn(spot: Position, side: number): {left: number; top: number} {
+        const {x, y} = toScreen(spot, camera, size);
+        return {left: x - side / 2, top: y - side / 2};
+    }
+
+    const inSight = boundsOf(camera, size, touchTarget / 2);
+    return (
+        <GestureDetector gesture={gesture}>
+            <View testID="drawn-map" collapsable={false} style={[StyleSheet.absoluteFill, styles.sea]} {...{onWheel}}>
+                <Outlines camera={camera} size={size} pins={pins} />
+                <Text variant="caption" color="onWarning" allowFontScaling={false} style={styles.credit}>
+                    {t('discover.map.credit')}
+                </Text>
+                {pins
+                    .filter(pin => isWithin(pin, inSight))
+                    .map(pin => (
+                        <Pressable
+                            key={pin.key}
+                            role="button"
+                            aria-label={labelOf(pin)}
+                            testID="pin"
+                            onPress={() => wasDragged.current || onPin(pin)}
+                            style={({pressed}) => [styles.pin, centredOn(pin, touchTarget), pressed && layout.dimmed]}>
+                            <PinMark count={pin.count} kind={pin.only?.category} />
+                        </Pressable>
+                    ))}
+                {position && isWithin(position, inSight) && (
+                    <View
+                        accessible
+                        role="img"
+                        aria-label={t('discover.map.you')}
+                        style={[styles.you, centredOn(position, dotSide)]}
+                    />
+                )}
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    sea: {overflow: 'hidden', backgroundColor: mapColors.sea},
+    pin: {position: 'absolute'},
+    you: {
+        position: 'absolute',
+        width: dotSide,
+        height: dotSide,
+        borderWidth: 3,
+        borderColor: colors.white,
+        borderRadius: radius.round,
+        backgroundColor: colors.primary,
+        boxShadow: `0 0 0 8px ${mapColors.halo}`,
+        pointerEvents: 'none',
+    },
+    credit: {position: 'absolute', left: spacing.s, bottom: spacing.xs, fontSize: 10},
+});

@@ -1,0 +1,92 @@
+import {categoryLabels} from '@restaurant-discount/contract';
+import {memo, type ReactElement, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {Button, IconButton} from '../../../components/Button';
+import type {Size} from '../../../definitions/geography';
+import {useNavigator} from '../../../navigation/hooks';
+import {usePosition} from '../../../services/location';
+import {closerLook, clustersOf, type Pin, pinsInView} from '../../../services/map/clusters';
+import {zoomed} from '../../../services/map/projection';
+import {useLanguage} from '../../../stores/language';
+import {useLocation} from '../../../stores/location';
+import {colors, radius, spacing, touchTarget} from '../../../styles/theme';
+import {counted} from '../../../utils/listingWords';
+import {MapSurface} from './MapSurface';
+import {type Found, useCamera} from './useCamera';
+
+/** Pins, clusters and controls over whichever map this phone has. */
+export const PinMap = memo(function Pins({found, size}: {found: Found; size: Size}): ReactElement {
+    const {t} = useTranslation();
+    const language = useLanguage();
+    const navigator = useNavigator();
+    const position = usePosition();
+    const locating = useLocation(state => state.locating);
+    const {items} = found;
+    const {camera, move, anyInView, showAll, goToDiner} = useCamera(found, size, position);
+    const clusters = useMemo(() => clustersOf(items), [items]);
+    const pins = useMemo(() => pinsInView(clusters, camera, size), [clusters, camera, size]);
+
+    function openPin(pin: Pin): void {
+        const closer = closerLook(pin, camera, size);
+        if (closer) {
+            move(closer);
+        } else {
+            void navigator.open('Restaurants/Preview', {restaurantIds: pin.items().map(item => item.id)});
+        }
+    }
+    function labelOf({only, count}: Pin): string {
+        return only ? `${only.name}, ${categoryLabels[only.category][language]}` : t('discover.total', counted(count));
+    }
+    const zoomBy = (levels: number) => (): void => move(last => zoomed(last, levels, size));
+
+    return (
+        <>
+            <MapSurface {...{camera, size, pins, position, labelOf}} onMove={move} onPin={openPin} />
+            {items.length > 0 && !anyInView && (
+                <Button
+                    compact
+                    title={t('discover.map.noneInView', counted(items.length))}
+                    onPress={showAll}
+                    style={styles.showAll}
+                />
+            )}
+            <View style={styles.controls}>
+                <View style={styles.floating}>
+                    <IconButton icon="plus" color={colors.text} label={t('discover.map.zoomIn')} onPress={zoomBy(1)} />
+                    <IconButton
+                        icon="minus"
+                        color={colors.text}
+                        label={t('discover.map.zoomOut')}
+                        onPress={zoomBy(-1)}
+                    />
+                </View>
+                <View style={styles.floating}>
+                    {locating ? (
+                        <ActivityIndicator
+                            aria-label={t('discover.location.locating')}
+                            color={colors.primary}
+                            style={styles.spinner}
+                        />
+                    ) : (
+                        <IconButton
+                            icon="location-arrow"
+                            color={colors.primary}
+                            label={t('discover.map.myLocation')}
+                            onPress={goToDiner}
+                        />
+                    )}
+                </View>
+            </View>
+        </>
+    );
+});
+
+const styles = StyleSheet.create({
+    showAll: {position: 'absolute', top: spacing.m, alignSelf: 'center', maxWidth: '90%'},
+    // Clear of the native maps' own credits, which sit along the bottom edge.
+    controls: {position: 'absolute', right: 12, bottom: spacing.xl, gap: spacing.s},
+    floating: {borderRadius: radius.round, backgroundColor: colors.white, boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)'},
+    spinner: {width: touchTarget, height: touchTarget},
+});

@@ -1,0 +1,43 @@
+import {listLimits} from '@restaurant-discount/contract';
+import {Fragment, type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import type {PropsOf} from '../../navigation/definitions';
+import {useNavigator} from '../../navigation/hooks';
+import {useSearch} from '../../services/search/hooks';
+import {useLocation} from '../../stores/location';
+import {counted} from '../../utils/listingWords';
+import {openRestaurant, useRenderRow} from './Browse/hooks';
+
+/** The restaurants under one pin. A district's centre may hold hundreds, so they come a page at a time. */
+export default function PreviewScreen({restaurantIds}: PropsOf<'Restaurants/Preview'>): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const {index, offersDay} = useSearch();
+    const position = useLocation(state => state.position);
+    const renderRow = useRenderRow(position, offersDay !== undefined);
+    const [shown, setShown] = useState<number>(listLimits.page);
+    const items = useMemo(() => {
+        const ids = new Set(restaurantIds);
+        return index.items.filter(item => ids.has(item.id));
+    }, [index, restaurantIds]);
+    const only = items.length === 1 ? items[0] : undefined;
+
+    return (
+        <Sheet
+            title={t('discover.map.here', counted(items.length))}
+            onDismiss={navigator.close}
+            footer={only && <Button title={t('discover.map.open')} onPress={() => openRestaurant(only)} />}>
+            {items.some(item => item.approximate) && <Banner message={t('discover.map.approximate')} />}
+            {items.slice(0, shown).map(item => (
+                <Fragment key={item.id}>{renderRow({item})}</Fragment>
+            ))}
+            {items.length > shown && (
+                <Button kind="clear" title={t('discover.map.more')} onPress={() => setShown(shown + listLimits.page)} />
+            )}
+        </Sheet>
+    );
+}

@@ -1,0 +1,21 @@
+import type {Category, OfferKind} from '@restaurant-discount/contract';
+
+/** White reaches 4.5:1 on each colour, and the icon tells the kinds apart without it. */
+export const kindLooks = {
+    chain: {icon: 'store', color: '#117a8b', tint: '#e3f1f3'},
+    hotpot_bbq: {icon: 'fire', color: '#c2410c', tint: '#fcebe1'},
+    notable: {icon: 'award', color: '#946200', tint: '#faf1d9'},
+    group_brand: {icon: 'building', color: '#6f42c1', tint: '#efe9f9'},
+    cafe: {icon: 'coffee', color: '#7a4b2a', tint: '#f3eae2'},
+    other: {icon: 'utensils', color: '#556070', tint: '#ebedf0'},
+} as const satisfies Record<Category, object>;
+
+export const offerIcons = {discount: 'tag', free_item: 'gift'} as const satisfies Record<OfferKind, string>;
+
+export const mapColors = {
+    sea: '#cfe3f2',
+    land: '#f7f5ef',
+    district: '#d9d5c9',
+    city: '#aaa597',
+    halo: 'rgba(26, 111, 181, 0.25)',
+} as const;

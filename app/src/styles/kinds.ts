@@ -15,7 +15,7 @@ export const offerIcons = {discount: 'tag', free_item: 'gift'} as const satisfie
 export const mapColors = {
     sea: '#cfe3f2',
     land: '#f7f5ef',
-    district: '#d9d5c9',
+    district: '#d2cdbf',
     city: '#aaa597',
     halo: 'rgba(26, 111, 181, 0.25)',
 } as const;

@@ -7,9 +7,9 @@ export function toggled<Value>(values: Value[], value: Value): Value[] {
     return values.includes(value) ? values.filter(other => other !== value) : [...values, value];
 }
 
-/** How many of the filter sheet's choices are on. Districts narrow a city, so they count in its place. */
+/** How many of the filter sheet's choices are on. */
 export function sheetChoiceCount({city, districts, offerKinds, offerNow}: Selection): number {
-    return (districts.length || Number(city !== null)) + offerKinds.length + Number(offerNow);
+    return Number(city !== null) + districts.length + offerKinds.length + Number(offerNow);
 }
 
 export function isFiltering(selection: Selection): boolean {

@@ -23,11 +23,11 @@ interface MapCamera {
     goToDiner: () => Promise<void>;
 }
 
-const walkingZoom = 14;
+const nearbyZoom = 13;
 
 /** A diner who is abroad, or unknown, looks at Taipei. */
 function homeCamera(position: Position | undefined): Camera {
-    return position && isInTaiwan(position) ? {...position, zoom: walkingZoom} : taipeiCamera;
+    return position && isInTaiwan(position) ? {...position, zoom: nearbyZoom} : taipeiCamera;
 }
 
 /** Not an exact test, since a native map reports its own rounding of where it was sent. */
@@ -40,7 +40,7 @@ export function useCamera({items, selection, query}: Found, size: Size, position
     const [camera, move] = useState(() => homeCamera(position));
     const view = boundsOf(camera, size);
     const anyInView = items.some(item => isWithin(item, view));
-    const showAll = (): void => move(cameraAround(items, size, walkingZoom + 1));
+    const showAll = (): void => move(cameraAround(items, size, nearbyZoom + 1));
 
     // A late position centres the map, unless the map has been taken elsewhere by then.
     useEffect(() => {

@@ -6,7 +6,8 @@ import * as v from 'valibot';
 /** One HTTP exchange. It uses node:http, because the app's tests replace the global fetch. */
 export function exchange(url, {method = 'GET', headers = {}, body = undefined} = {}) {
     return new Promise((resolve, reject) => {
-        const request = httpRequest(url, {method, headers, agent: false}, response => {
+        const length = body === undefined ? {} : {'content-length': Buffer.byteLength(body)};
+        const request = httpRequest(url, {method, headers: {...length, ...headers}, agent: false}, response => {
             const chunks = [];
             response.on('data', chunk => chunks.push(chunk)).on('error', reject);
             response.on('end', () => {

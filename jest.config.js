@@ -5,5 +5,5 @@ module.exports = {
     maxWorkers: '50%',
     workerIdleMemoryLimit: '2GB',
     testTimeout: 60_000,
-    projects: [onNode('contract'), onNode('server')],
+    projects: [onNode('contract'), onNode('server'), '<rootDir>/app'],
 };

@@ -1,0 +1,33 @@
+import {routes} from '@restaurant-discount/contract';
+
+import {appModule, launchApp, password, phone, waitFor, withStandin} from '../support/app';
+
+const world = withStandin();
+
+test("a crash report holds the version and the failed calls' routes, and no secret", async () => {
+    const diner = await world.member();
+    const {email} = diner.member;
+    phone.config.SENTRY_DSN = `${world.url.replace('//', '//key@')}/1`;
+    await launchApp({as: diner});
+    const {callApi} = appModule('utils/api/client');
+    await Promise.allSettled([
+        callApi(routes.login, {body: {email, password: `not ${password}`}}),
+        callApi(routes.enterPin, {params: {id: '987654'}, body: {pin: '7391'}}),
+        callApi(routes.activateCard, {body: {code: 'K7MP3XR9W2TD'}}),
+    ]);
+    const refreshToken = phone.keychain.password;
+    const accessToken = appModule('utils/api/tokens').currentAccessToken();
+    const sentry = require('@sentry/react-native');
+    sentry.addBreadcrumb({category: 'console', message: password});
+    const leaky = `${email} typed 7391, K7MP-3XR9-W2TD and K7MP3XR9W2TD with ${accessToken} ${refreshToken}`;
+    appModule('utils/crashReports').reportError(new Error(`${leaky} in ${JSON.stringify({password})}`));
+
+    const sent = () => JSON.stringify(phone.sentryEnvelopes);
+    await waitFor(() => expect(sent()).toContain('POST /redemptions/:id/pin'));
+    expect(sent()).toContain('401 bad_credentials');
+    expect(sent()).toContain('"appVersion":"1.2.3"');
+    for (const secret of [email, password, 'K7MP', accessToken, refreshToken]) {
+        expect(sent()).not.toContain(secret);
+    }
+    expect(sent()).not.toMatch(/(?<![\w.:-])(7391|987654)(?![\w.-])/);
+}, 240_000);

@@ -1,0 +1,93 @@
+import {render, waitFor} from '@testing-library/react-native';
+
+import {World} from '../../../server/__tests__/support/client';
+import {spawnStandin} from '../../../server/__tests__/support/spawn';
+import {ownRefreshToken} from './ownRefreshToken';
+import {phone, resetPhone} from './phone';
+import {frontScreen} from './screen';
+import {endProcess, installSystem} from './system';
+
+export {fireEvent, waitFor, within} from '@testing-library/react-native';
+export {password, storePin} from '../../../server/__tests__/support/client';
+export {phone, setAppState, setOnline, storedText} from './phone';
+export * from './screen';
+
+installSystem();
+
+let rendered;
+
+/** Call it once in a file. It starts a stand-in, gives each test a new phone, and returns the stand-in's World. */
+export function withStandin() {
+    const world = new World('');
+    let server;
+    beforeAll(async () => {
+        server = await spawnStandin();
+        Object.assign(world, server);
+    });
+    beforeEach(async () => {
+        resetPhone();
+        phone.config.API_URL = world.url;
+        await world.setClock(null);
+    });
+    afterEach(killApp);
+    afterAll(() => server.stop());
+    return world;
+}
+
+/** A module of the running app, by its path under src. A plain import would get a copy from before the launch. */
+export function appModule(path) {
+    return require(`../../src/${path}`);
+}
+
+/** The mock replays the last chosen tab whenever any screen changes its options, and cannot choose the first tab. */
+function mendTabsMock() {
+    const {switchTabByIndex} = require('navigation-mock/actions/layoutActions');
+    require('navigation-mock/Layouts/BottomTabsNode').default.prototype.mergeOptions = function ({bottomTabs}) {
+        if (bottomTabs?.currentTabIndex !== undefined) {
+            switchTabByIndex(this, bottomTabs.currentTabIndex);
+        }
+    };
+}
+
+/** Ends the app's process. The keychain and MMKV stay. */
+export function killApp() {
+    rendered?.unmount();
+    rendered = undefined;
+    endProcess();
+    global.forgetModules(/[\\/]app[\\/](src[\\/]|index\.js)|[\\/]react-native-navigation[\\/]lib[\\/]/);
+}
+
+/** Starts the app, or starts it again, and waits for its tabs. `as` is a member or admin from the World. */
+export async function launchApp({as = undefined, language = undefined} = {}) {
+    killApp();
+    if (language) {
+        phone.locale = language;
+    }
+    const {ApplicationMock, mockNativeComponents} = require('react-native-navigation/Mock');
+    mockNativeComponents();
+    mendTabsMock();
+    if (as) {
+        await signInEarlier(as);
+    }
+    require('../../index');
+    rendered = render(<ApplicationMock entryPoint={() => {}} />);
+    await waitFor(() => expect(frontScreen() ?? 'Launch').not.toBe('Launch'));
+}
+
+/** Leaves the phone as an earlier sign-in would. */
+async function signInEarlier(client) {
+    const member = await client.call('me');
+    phone.keychain = {password: await ownRefreshToken(client)};
+    phone.storage.member = {member: JSON.stringify(member)};
+}
+
+/** Opens a screen directly, as `navigator.open` does. */
+export function openScreen(name, props = undefined) {
+    return appModule('navigation/commands').open(name, props);
+}
+
+/** Moves the server's clock and the phone's on together. The server's then stands still. */
+export async function passTime(world, seconds) {
+    await world.advanceClock(seconds);
+    phone.clockError += seconds * 1000;
+}

@@ -1,0 +1,74 @@
+import {configure, fireEvent, screen as everything, waitFor, within} from '@testing-library/react-native';
+
+import {phone} from './phone';
+
+// Long enough for a call to time out on a loaded machine.
+configure({asyncUtilTimeout: 20_000});
+
+function frontElement() {
+    return everything.getByTestId(require('navigation-mock/constants').VISIBLE_SCREEN_TEST_ID);
+}
+
+const front = () => within(frontElement());
+
+/** The testing library's queries, within the screen that is in front at the moment of each try. */
+export const screen = new Proxy(
+    {},
+    {
+        get:
+            (_, query) =>
+            (...args) =>
+                query.startsWith('find')
+                    ? waitFor(() => front()[query.replace('find', 'get')](...args))
+                    : front()[query](...args),
+    },
+);
+
+/** Waits for a text, and returns the first element that shows it. */
+export async function see(text) {
+    return (await screen.findAllByText(text))[0];
+}
+
+export function gone(text) {
+    return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+}
+
+/** The name of the screen in front. */
+export function frontScreen() {
+    return require('navigation-mock/Stores/LayoutStore').LayoutStore.getVisibleLayout()?.data.name;
+}
+
+export function arriveAt(name) {
+    return waitFor(() => expect(frontScreen()).toBe(name));
+}
+
+/** Taps the first enabled button, chip, segment or row with this label or text, once there is one. */
+export async function tap(name) {
+    const [control] = await screen.findAllByRole(/^(button|radio|checkbox|link|tab)$/, {name, disabled: false});
+    fireEvent.press(control);
+}
+
+export async function type(label, text) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openTab(tab) {
+    fireEvent.press(await screen.findByTestId(`tab-${tab}`));
+}
+
+export async function goBack() {
+    fireEvent.press(await screen.findByTestId('bar-back'));
+}
+
+/** Waits for an alert, taps one of its buttons, and returns `{title, message}`. */
+export async function answerAlert(label) {
+    await waitFor(() => expect(phone.alerts.at(-1)?.buttons.map(button => button.text)).toContain(label));
+    const alert = phone.alerts.pop();
+    alert.buttons.find(button => button.text === label).onPress();
+    return alert;
+}
+
+export async function pullToRefresh() {
+    const [list] = frontElement().findAll(node => node.props.refreshControl);
+    await list.props.refreshControl.props.onRefresh();
+}

@@ -1,0 +1,39 @@
+const preset = require('@react-native/jest-preset/jest-preset');
+
+/** Packages that ship Flow, TypeScript, JSX or ES modules, which Jest cannot run as they are. */
+const untranspiled = [
+    '@?react-native[^/]*',
+    '@rneui',
+    '@sentry',
+    'expo',
+    '@shopify/flash-list',
+    'supercluster',
+    'kdbush',
+    'd3-[^/]*',
+    'internmap',
+];
+
+module.exports = {
+    ...preset,
+    displayName: 'app',
+    rootDir: __dirname,
+    roots: ['<rootDir>/src', '<rootDir>/__tests__'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    transform: {
+        // Hundreds of plain ES modules, on which Babel would spend a minute.
+        '/node_modules/@sentry(?!/react-native/)': '@swc/jest',
+        ...preset.transform,
+        '^.+\\.(js|ts|tsx)$': [
+            'babel-jest',
+            {configFile: require.resolve('./babel.config'), caller: {name: 'metro', bundler: 'metro', platform: 'ios'}},
+        ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join('|')})/)`],
+    moduleNameMapper: {
+        ...preset.moduleNameMapper,
+        // The package exports the mock's entry alone, and the harness mends one of its classes.
+        '^navigation-mock/(.*)$': `${require.resolve('react-native-navigation/Mock').replace(/index\.js$/, '')}$1`,
+    },
+    runtime: '<rootDir>/__tests__/support/runtime.js',
+    setupFiles: [...preset.setupFiles, '<rootDir>/__tests__/support/setup.ts'],
+};

@@ -17,5 +17,6 @@ export const mapColors = {
     land: '#f7f5ef',
     district: '#d2cdbf',
     city: '#aaa597',
+    veil: 'rgba(255, 255, 255, 0.8)',
     halo: 'rgba(26, 111, 181, 0.25)',
 } as const;

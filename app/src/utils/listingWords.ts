@@ -20,8 +20,8 @@ export function formatDistance(metres: number, approximate = false): string {
     return approximate ? i18n.t('discover.approximate', {distance}) : distance;
 }
 
-/** A district's name without its city. */
+/** A district's name without its city, as short as a chip or a map needs it. */
 export function districtName(language: Language, city: string, district: string): string {
     const known = cities.find(({name}) => name === city)?.districts.find(({name}) => name === district);
-    return language === 'en' && known ? known.nameEn : district;
+    return language === 'en' && known ? known.nameEn.replace(/ (District|Township)$/, '') : district;
 }

@@ -48,8 +48,8 @@ export const discover = {
         remove: 'Remove {{label}}',
         clear: 'Clear',
         reset: 'Reset',
-        show_one: 'Show {{total}} restaurant',
-        show_other: 'Show {{total}} restaurants',
+        show_one: 'Show {{total}} result',
+        show_other: 'Show {{total}} results',
     },
     map: {
         preview: 'Preview',

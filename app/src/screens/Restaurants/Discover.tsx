@@ -14,6 +14,7 @@ import {counted} from '../../utils/listingWords';
 import {FilterBar} from './Browse/FilterBar';
 import {useRenderRow, useResults} from './Browse/hooks';
 import {NoResults} from './Browse/NoResults';
+import {Notices} from './Browse/Notices';
 import {useOrigin} from './Browse/useOrigin';
 
 const toTop = {offset: 0, animated: false};
@@ -62,12 +63,15 @@ export default function DiscoverScreen(): ReactElement {
                 </FilterBar>
             }
             ListHeaderComponent={
-                items.length > 0 ? (
-                    <SectionHeader
-                        title={t(isNear ? 'discover.nearTotal' : 'discover.total', counted(items.length))}
-                        detail={isNear ? undefined : order}
-                    />
-                ) : null
+                <>
+                    <Notices results={results} />
+                    {items.length > 0 && (
+                        <SectionHeader
+                            title={t(isNear ? 'discover.nearTotal' : 'discover.total', counted(items.length))}
+                            detail={isNear ? undefined : order}
+                        />
+                    )}
+                </>
             }
             {...scrollHandlers}
         />

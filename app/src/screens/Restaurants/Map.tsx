@@ -1,15 +1,17 @@
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 
 import {Pending, SourceFrame} from '../../components/loading/LoadedScreen';
 import type {Size} from '../../definitions/geography';
 import {askForPositionOnce} from '../../services/location';
+import {mapColors} from '../../styles/kinds';
 import {colors, layout} from '../../styles/theme';
 import {useOnAppear} from '../../utils/visibility';
 import {FilterBar} from './Browse/FilterBar';
 import {useResults, useWhileShown} from './Browse/hooks';
 import {NoResults} from './Browse/NoResults';
+import {Notices} from './Browse/Notices';
 import {PinMap} from './Map/PinMap';
 
 export default function MapScreen(): ReactElement {
@@ -28,23 +30,24 @@ export default function MapScreen(): ReactElement {
     return (
         <SourceFrame source={catalogue}>
             <FilterBar results={results} />
+            <Notices results={results} />
             <View
                 testID="map-area"
                 style={layout.fill}
                 onLayout={({nativeEvent}) => nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)}>
                 {size && <PinMap found={found} size={size} />}
                 {items.length === 0 && (
-                    <View style={styles.over}>
+                    <ScrollView keyboardShouldPersistTaps="handled" style={[StyleSheet.absoluteFill, styles.veil]}>
                         {catalogue.data ? (
                             <NoResults results={results} />
                         ) : (
                             <Pending source={catalogue} skeleton={spinner} />
                         )}
-                    </View>
+                    </ScrollView>
                 )}
             </View>
         </SourceFrame>
     );
 }
 
-const styles = StyleSheet.create({over: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none'}});
+const styles = StyleSheet.create({veil: {backgroundColor: mapColors.veil}});

@@ -1,4 +1,4 @@
-import {listLimits} from '@restaurant-discount/contract';
+import {listLimits, placeName} from '@restaurant-discount/contract';
 import {Fragment, type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -8,6 +8,7 @@ import {Sheet} from '../../components/Sheet';
 import type {PropsOf} from '../../navigation/definitions';
 import {useNavigator} from '../../navigation/hooks';
 import {useSearch} from '../../services/search/hooks';
+import {useLanguage} from '../../stores/language';
 import {useLocation} from '../../stores/location';
 import {counted} from '../../utils/listingWords';
 import {openRestaurant, useRenderRow} from './Browse/hooks';
@@ -15,6 +16,7 @@ import {openRestaurant, useRenderRow} from './Browse/hooks';
 /** The restaurants under one pin. A district's centre may hold hundreds, so they come a page at a time. */
 export default function PreviewScreen({restaurantIds}: PropsOf<'Restaurants/Preview'>): ReactElement {
     const {t} = useTranslation();
+    const language = useLanguage();
     const navigator = useNavigator();
     const {index, offersDay} = useSearch();
     const position = useLocation(state => state.position);
@@ -28,7 +30,7 @@ export default function PreviewScreen({restaurantIds}: PropsOf<'Restaurants/Prev
 
     return (
         <Sheet
-            title={t('discover.map.here', counted(items.length))}
+            title={only ? placeName(language, only.city, only.district) : t('discover.map.here', counted(items.length))}
             onDismiss={navigator.close}
             footer={only && <Button title={t('discover.map.open')} onPress={() => openRestaurant(only)} />}>
             {items.some(item => item.approximate) && <Banner message={t('discover.map.approximate')} />}

@@ -13,7 +13,6 @@ import {useLanguage} from '../../../stores/language';
 import {colors, layout, radius, spacing, touchTarget} from '../../../styles/theme';
 import {ActiveFilters} from './ActiveFilters';
 import {type Results, useWhileShown} from './hooks';
-import {Notices} from './Notices';
 
 /** The field is never written to while it is typed in. Text that was set elsewhere gets a new field. */
 function SharedSearchBox(): ReactElement {
@@ -61,22 +60,19 @@ function FilterButton({count}: {count: number}): ReactElement {
 export function FilterBar({results, children}: {results: Results; children?: ReactNode}): ReactElement {
     const {selection, catalogue} = results;
     return (
-        <>
-            <View style={layout.divided}>
-                <View style={[layout.line, styles.search]}>
-                    <SharedSearchBox />
-                    <FilterButton count={sheetChoiceCount(selection)} />
-                </View>
-                <KindChips
-                    chosen={selection.kinds}
-                    counts={catalogue.data ? results.kindCounts : undefined}
-                    language={useLanguage()}
-                    onPress={kind => changeSelection({kinds: kind === 'all' ? [] : toggled(selection.kinds, kind)})}
-                />
-                <ActiveFilters selection={selection}>{children}</ActiveFilters>
+        <View style={layout.divided}>
+            <View style={[layout.line, styles.search]}>
+                <SharedSearchBox />
+                <FilterButton count={sheetChoiceCount(selection)} />
             </View>
-            <Notices results={results} />
-        </>
+            <KindChips
+                chosen={selection.kinds}
+                counts={catalogue.data ? results.kindCounts : undefined}
+                language={useLanguage()}
+                onPress={kind => changeSelection({kinds: kind === 'all' ? [] : toggled(selection.kinds, kind)})}
+            />
+            <ActiveFilters selection={selection}>{children}</ActiveFilters>
+        </View>
     );
 }
 

@@ -59,10 +59,18 @@ export function DrawnMap({camera, size, pins, position, labelOf, onMove, onPin}:
     return (
         <GestureDetector gesture={gesture}>
             <View testID="drawn-map" collapsable={false} style={[StyleSheet.absoluteFill, styles.sea]} {...{onWheel}}>
-                <Outlines camera={camera} size={size} pins={pins} />
+                <Outlines camera={camera} size={size} marks={position ? [...pins, position] : pins} />
                 <Text variant="caption" color="onWarning" allowFontScaling={false} style={styles.credit}>
                     {t('discover.map.credit')}
                 </Text>
+                {position && isWithin(position, inSight) && (
+                    <View
+                        accessible
+                        role="img"
+                        aria-label={t('discover.map.you')}
+                        style={[styles.you, centredOn(position, dotSide)]}
+                    />
+                )}
                 {pins
                     .filter(pin => isWithin(pin, inSight))
                     .map(pin => (
@@ -76,14 +84,6 @@ export function DrawnMap({camera, size, pins, position, labelOf, onMove, onPin}:
                             <PinMark count={pin.count} kind={pin.only?.category} />
                         </Pressable>
                     ))}
-                {position && isWithin(position, inSight) && (
-                    <View
-                        accessible
-                        role="img"
-                        aria-label={t('discover.map.you')}
-                        style={[styles.you, centredOn(position, dotSide)]}
-                    />
-                )}
             </View>
         </GestureDetector>
     );
@@ -103,5 +103,11 @@ const styles = StyleSheet.create({
         boxShadow: `0 0 0 8px ${mapColors.halo}`,
         pointerEvents: 'none',
     },
-    credit: {position: 'absolute', left: spacing.s, bottom: spacing.xs, fontSize: 10},
+    credit: {
+        position: 'absolute',
+        bottom: 0,
+        paddingHorizontal: spacing.s,
+        fontSize: 10,
+        backgroundColor: colors.white,
+    },
 });

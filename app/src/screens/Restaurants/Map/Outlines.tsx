@@ -4,13 +4,20 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 
 import {Text} from '../../../components/Text';
+import type {Camera, Position, Size} from '../../../definitions/geography';
 import {labelSize, placeLabels} from '../../../services/map/labels';
 import {type Outline, outlinesInView, outlineTransform} from '../../../services/map/outlines';
 import {useLanguage} from '../../../stores/language';
 import {mapColors} from '../../../styles/kinds';
 import {layout} from '../../../styles/theme';
 import {districtName} from '../../../utils/listingWords';
-import type {SurfaceProps} from './surface';
+
+interface Props {
+    camera: Camera;
+    size: Size;
+    /** What is drawn over the map. */
+    marks: Position[];
+}
 
 /** From this zoom on, districts are drawn and named in place of cities. */
 const districtZoom = 9.5;
@@ -19,17 +26,14 @@ function paths(outlines: Outline[]): ReactElement[] {
     return outlines.map(({city, district = '', path}) => <Path key={city + district} d={path} />);
 }
 
-/** Taiwan's land and borders, with names wherever no pin is in the way. */
-export function Outlines({camera, size, pins}: Pick<SurfaceProps, 'camera' | 'size' | 'pins'>): ReactElement {
+/** Taiwan's land and borders, with names wherever nothing is in the way. */
+export function Outlines({camera, size, marks}: Props): ReactElement {
     const language = useLanguage();
     const cities = outlinesInView('counties', camera, size);
     const districts = camera.zoom >= districtZoom ? outlinesInView('towns', camera, size) : undefined;
     const {x, y, scale} = outlineTransform(camera, size);
     const nameOf = ({city, district}: Outline): string =>
-        (district ? districtName(language, city, district) : placeName(language, city)).replace(
-            / (District|Township)$/,
-            '',
-        );
+        district ? districtName(language, city, district) : placeName(language, city);
 
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
@@ -43,7 +47,7 @@ export function Outlines({camera, size, pins}: Pick<SurfaceProps, 'camera' | 'si
                     </G>
                 </G>
             </Svg>
-            {placeLabels(districts ?? cities, nameOf, pins, camera, size).map(({key, name, left, top}) => (
+            {placeLabels(districts ?? cities, nameOf, marks, camera, size).map(({key, name, left, top}) => (
                 <View key={key} style={[styles.label, layout.centered, {left, top}]}>
                     <Text variant="caption" color="onWarning" numberOfLines={1} allowFontScaling={false}>
                         {name}

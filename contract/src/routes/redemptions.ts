@@ -107,7 +107,7 @@ export const redemptionRoutes = {
             serverTime: instant,
             redemption: redemptionView,
         }),
-        refusals: ['locked', 'not_usable'],
+        refusals: ['locked', 'not_usable', 'unavailable'],
     },
     enterPin: {
         method: 'POST',
@@ -118,7 +118,7 @@ export const redemptionRoutes = {
         body: inputOf({pin: storePin}),
         idempotent: true,
         reply: pinOutcome,
-        refusals: ['not_in_use'],
+        refusals: ['not_in_use', 'unavailable'],
     },
     redemption: {
         method: 'GET',

@@ -23,16 +23,31 @@ const restockSql = `
     FROM (SELECT "offerId", count(*) AS units FROM freed WHERE "tookStock" GROUP BY 1) back
     WHERE offer.id = back."offerId"`;
 
-async function voidOffers(sql: Sql, offerIds: string[], reason: VoidReason, now: Date): Promise<number> {
-    const held = `d."offerId" = ANY ($1) AND ${heldSql('$2')}`;
+/** SQL: the unfinished redemptions of the offers in $1. */
+const ofOffersSql = `d."offerId" = ANY ($1) AND ${unfinishedSql}`;
+
+/**
+ * Locks the offers' holders and stores what has expired, so that neither a later last day nor another instance's clock
+ * revives it. What stays unfinished is then exactly what is held.
+ */
+async function settleOffers(sql: Sql, offerIds: string[], now: Date): Promise<void> {
     await sql.rows(
-        `SELECT FROM member WHERE id IN (SELECT d."memberId" FROM redemption d WHERE ${held})
+        `SELECT FROM member WHERE id IN (SELECT d."memberId" FROM redemption d WHERE ${ofOffersSql})
          ORDER BY id FOR NO KEY UPDATE`,
-        [offerIds, now],
+        [offerIds],
     );
+    await sql.rows(`UPDATE redemption d SET state = 'expired' WHERE ${ofOffersSql} AND NOT ${heldSql('$2')}`, [
+        offerIds,
+        now,
+    ]);
+}
+
+async function voidOffers(sql: Sql, offerIds: string[], reason: VoidReason, now: Date): Promise<number> {
+    await settleOffers(sql, offerIds, now);
     const [counted] = await sql.rows<{voided: number}>(
         `WITH freed AS (
-             UPDATE redemption d SET state = 'void', "voidedAt" = $2, "voidReason" = $3 WHERE ${held} RETURNING d.*
+             UPDATE redemption d SET state = 'void', "voidedAt" = $2, "voidReason" = $3
+             WHERE ${ofOffersSql} RETURNING d.*
          ), restocked AS (${restockSql}
          ), refunded AS (
              UPDATE member SET keys = keys + owed.total
@@ -63,15 +78,10 @@ export async function voidHeld(sql: Sql, of: {restaurantId: string} | {offerId: 
     return voidOffers(sql, offerIds, 'restaurant_closed', now);
 }
 
-/** What is held follows an offer's new last day. What has expired is stored so, which frees its member to unlock again. */
+/** What is held follows an offer's new last day, and what has expired stays expired. */
 export async function moveLastDay(sql: Sql, offerId: string, validTo: string, now: Date): Promise<void> {
-    await sql.rows(
-        `UPDATE redemption d SET
-             state = CASE WHEN ${heldSql('$3')} THEN d.state ELSE 'expired' END,
-             "validTo" = CASE WHEN ${heldSql('$3')} THEN $2 ELSE d."validTo" END
-         WHERE d."offerId" = $1 AND ${unfinishedSql}`,
-        [offerId, validTo, now],
-    );
+    await settleOffers(sql, [offerId], now);
+    await sql.rows(`UPDATE redemption d SET "validTo" = $2 WHERE ${ofOffersSql}`, [[offerId], validTo]);
 }
 
 /** The ids of the restaurants at which a member holds offers, in the order in which to lock them. */

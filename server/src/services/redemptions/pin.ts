@@ -7,7 +7,15 @@ import type {Sql} from '../../utils/database/Database';
 import {pinMatches} from '../../utils/hashing';
 import {Refusal} from '../../utils/refusals';
 import {keepReceiptSql, receiptKey} from '../receipts';
-import {confirmStandingSql, readStanding, type Standing, touchMemberSql, writeIfStanding} from './standing';
+import {untilDecided} from './retry';
+import {
+    confirmStandingSql,
+    readStanding,
+    requirePinHash,
+    type Standing,
+    touchMemberSql,
+    writeIfStanding,
+} from './standing';
 import {heldSql} from './state';
 import {redemptionJsonSql} from './view';
 
@@ -101,20 +109,19 @@ export async function enterPin(
 ): Promise<PinOutcome> {
     const key = receiptKey(ctx, `pin ${id}`, idempotencyKey);
     let checked: {against: string; right: boolean} | undefined;
-    for (;;) {
+    return untilDecided(async () => {
         const standing = await readStanding<Written>(ctx, caller, id, key);
         const answer = answerUnchecked(standing);
         if (answer) {
             return answer;
         }
-        if (!checked || checked.against !== standing.pinHash) {
-            checked = {against: standing.pinHash, right: await pinMatches(ctx.keyring, standing.pinHash, pin)};
+        const pinHash = requirePinHash(standing);
+        if (checked?.against !== pinHash) {
+            checked = {against: pinHash, right: await pinMatches(ctx.keyring, pinHash, pin)};
         }
         const written = await (checked.right ? recordUse : recordMiss)(ctx, standing, key);
-        if (written) {
-            return toOutcome(written);
-        }
-    }
+        return written && toOutcome(written);
+    });
 }
 
 /** Forgets every miss and lock at a restaurant. Call it in the transaction that stores the new PIN, after storing it. */

@@ -2,7 +2,7 @@ import type {RedemptionView} from '@restaurant-discount/contract';
 
 import {type RedemptionRow, toRedemptionView} from '../../factories/redemptions';
 import type {Caller, Context} from '../../utils/context';
-import {found} from '../../utils/refusals';
+import {found, Refusal} from '../../utils/refusals';
 import {receiptSql} from '../receipts';
 import {stateSql} from './state';
 import {redemptionJsonSql, redemptionTablesSql} from './view';
@@ -12,12 +12,12 @@ import {redemptionJsonSql, redemptionTablesSql} from './view';
  * the locks and confirms the standing. If it has changed, nothing is written and the caller reads again.
  *
  * Every write to a member's redemptions or misses also updates the member's row, so that row's version (xmin) vouches
- * for them all. A write loses only to one that succeeded, so the retries end.
+ * for them all.
  */
 
 export interface Standing<Receipt = never> {
     redemption: RedemptionView;
-    pinHash: string;
+    pinHash: string | null;
     memberVersion: string;
     /** The outcome that the call's Idempotency-Key has had. */
     receipt: Receipt | null;
@@ -38,6 +38,14 @@ export async function readStanding<Receipt = never>(
     type Row = Omit<Standing<Receipt>, 'redemption'> & {redemption: RedemptionRow};
     const row = found((await ctx.db.rows<Row>(standingSql, [id, caller.id, ctx.clock(), receiptKey]))[0]);
     return {...row, redemption: toRedemptionView(row.redemption)};
+}
+
+/** Replacing the server's secret removes every PIN. What members hold then waits until an admin sets a new one. */
+export function requirePinHash({pinHash}: Standing<unknown>): string {
+    if (pinHash === null) {
+        throw new Refusal('unavailable');
+    }
+    return pinHash;
 }
 
 /**

@@ -4,7 +4,8 @@ import {type RedemptionRow, toRedemptionView} from '../../factories/redemptions'
 import type {Caller, Context} from '../../utils/context';
 import {randomCode} from '../../utils/random';
 import {Refusal} from '../../utils/refusals';
-import {confirmStandingSql, readStanding, touchMemberSql, writeIfStanding} from './standing';
+import {untilDecided} from './retry';
+import {confirmStandingSql, readStanding, requirePinHash, touchMemberSql, writeIfStanding} from './standing';
 import {redemptionJsonSql} from './view';
 
 const startSql = `${confirmStandingSql}, touched AS (${touchMemberSql}
@@ -24,6 +25,7 @@ async function tryToStart(ctx: Context, caller: Caller, id: string): Promise<Red
     if (lockedUntil) {
         throw new Refusal('locked', {lockedUntil});
     }
+    requirePinHash(standing);
     if (state === 'in_use') {
         return standing.redemption;
     }
@@ -34,10 +36,7 @@ async function tryToStart(ctx: Context, caller: Caller, id: string): Promise<Red
 
 /** Opens the window with a new code, or answers the window that is open. */
 export async function startUse(ctx: Context, caller: Caller, id: string): Promise<Reply<Routes['startUse']>> {
-    let redemption: RedemptionView | undefined;
-    while (!redemption) {
-        redemption = await tryToStart(ctx, caller, id);
-    }
+    const redemption = await untilDecided(() => tryToStart(ctx, caller, id));
     const {code, useStartedAt, useEndsAt} = redemption;
     return {
         code: code!,

@@ -6,6 +6,7 @@ import {violates} from '../../utils/database/failures';
 import {found, Refusal} from '../../utils/refusals';
 import {availabilitySql} from '../offers/availability';
 import {keepReceiptSql, receiptKey, receiptSql} from '../receipts';
+import {untilDecided} from './retry';
 import {unfinishedSql} from './state';
 import {redemptionJsonSql} from './view';
 
@@ -82,7 +83,7 @@ async function attempt(ctx: Context, values: unknown[]): Promise<Attempt | undef
     }
 }
 
-/** Spends keys and a unit of stock on a redemption. It tries again only after another call of the member succeeded. */
+/** Spends keys and a unit of stock on a redemption. */
 export async function unlock(
     ctx: Context,
     caller: Caller,
@@ -91,7 +92,7 @@ export async function unlock(
     idempotencyKey?: string,
 ): Promise<Reply<Routes['unlock']>> {
     const key = receiptKey(ctx, `unlock ${offerId}`, idempotencyKey);
-    for (;;) {
+    return untilDecided(async () => {
         const {outcome, refusal, keyCost, overtaken} = (await attempt(ctx, [offerId, caller.id, costShown, key])) ?? {};
         if (outcome) {
             return {redemption: toRedemptionView(outcome.redemption), keys: outcome.keys};
@@ -99,5 +100,6 @@ export async function unlock(
         if (refusal && !overtaken) {
             throw new Refusal(refusal, refusal === 'cost_changed' ? {keyCost} : {});
         }
-    }
+        return undefined;
+    });
 }

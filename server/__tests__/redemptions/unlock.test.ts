@@ -7,7 +7,7 @@ describe.each(engines)('unlocking on %s', engine => {
     const server = testServer({engine});
 
     beforeEach(() => server.setClock('2027-03-10T11:00:00Z'));
-    afterEach(async () => expect(await auditBooks(server.rows, {now: await server.now()})).toEqual([]));
+    afterEach(async () => expect(await auditBooks(server.rows)).toEqual([]));
 
     it('spends a key and a unit of stock, and lists the offer as unlocked', async () => {
         const {restaurant, offer, diner} = await table(server, {stockRemaining: 5});

@@ -11,6 +11,7 @@ const previewFolder = path.join(__dirname, 'preview');
 
 /** How long calls in flight may take to finish once the server is told to stop. */
 const drainMs = 10_000;
+const idleSweepMs = 100;
 
 /** Shorter than the app's own time-out, so that the app hears the 503. */
 const databaseMs = 7000;
@@ -29,8 +30,15 @@ export async function listen(
         () => keepHouse(ctx).catch(err => app.log.warn({err}, 'housekeeping failed')),
         housekeepingMs,
     );
+    let stopping = false;
     const stop = async (): Promise<void> => {
+        if (stopping) {
+            return;
+        }
+        stopping = true;
         clearInterval(housekeeping);
+        // A connection whose call ends after this would be kept alive, and hold the exit back.
+        setInterval(() => app.server.closeIdleConnections(), idleSweepMs).unref();
         setTimeout(() => app.server.closeAllConnections(), drainMs).unref();
         await app.close();
         await ctx.db.close();

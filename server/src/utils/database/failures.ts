@@ -3,6 +3,7 @@ interface Failure {
     constraint?: string;
     message?: string;
     routine?: string;
+    syscall?: string;
 }
 
 const failureOf = (error: unknown): Failure => error ?? {};
@@ -29,8 +30,10 @@ export function isOutdatedStatement(error: unknown): boolean {
 
 /** The database is down, restarting, full of connections or too slow to answer. */
 export function isOutage(error: unknown): boolean {
-    const {code = '', message = ''} = failureOf(error);
+    const {code = '', message = '', syscall} = failureOf(error);
     return (
+        // A stopped server's Unix socket is missing, which is not among the network's codes.
+        syscall === 'connect' ||
         /^(08|53|57|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))/.test(code) ||
         /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered|Query runner already)/.test(
             message,

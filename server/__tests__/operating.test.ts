@@ -1,8 +1,11 @@
-import {cpSync, mkdtempSync, rmSync, statSync} from 'node:fs';
+import {once} from 'node:events';
+import {cpSync, mkdirSync, mkdtempSync, readdirSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {request} from 'node:http';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {migrations} from '../src/migrations';
+import {isOutage} from '../src/utils/database/failures';
 import {Client, password} from './support/client';
 import {createDatabase, describeOnPostgres, query} from './support/postgres';
 import {runCommand, spawnServer} from './support/spawn';
@@ -26,10 +29,18 @@ describe('a data folder', () => {
     const owner = ['--email', 'Owner@example.com'];
 
     beforeAll(async () => {
+        // What a first start leaves when it is killed part way.
+        mkdirSync(path.join(data[1], 'database.draft'), {recursive: true});
+        writeFileSync(path.join(data[1], 'database.draft/PG_VERSION'), '');
+
         const created = await runCommand(['create-admin', ...owner, ...data], {ADMIN_PASSWORD: password});
         expect(created).toEqual({exitCode: 0, output: 'Created the admin owner@example.com.\n'});
     });
     afterAll(() => rmSync(scratch, {recursive: true}));
+
+    it('begins afresh after a first start that was cut short', () => {
+        expect(readdirSync(data[1]).sort()).toEqual(['database', 'lock', 'secret']);
+    });
 
     it('keeps its secret from other users', () => {
         expect(statSync(path.join(data[1], 'secret')).mode.toString(8)).toBe('100600');
@@ -44,7 +55,21 @@ describe('a data folder', () => {
         await first.stop('SIGKILL');
         const second = await serve(data);
         expect(await diner.at(second.url).call('me')).toEqual(diner.member);
-        expect(await second.stop('SIGTERM')).toBe(0);
+    });
+
+    it('finishes a call in flight when told to stop, even if told twice', async () => {
+        const server = await serve(data);
+        const headers = {'content-type': 'application/json', expect: '100-continue'};
+        const call = request(`${server.url}/auth/login`, {method: 'POST', headers});
+        await once(call, 'continue');
+
+        const exits = [server.stop('SIGTERM'), server.stop('SIGINT')];
+        while (await server.guest.try('health').catch(() => undefined)) {}
+        call.end(JSON.stringify({email: 'owner@example.com', password}));
+
+        const [reply] = await once(call, 'response');
+        expect(reply.resume().statusCode).toBe(200);
+        expect(await Promise.all(exits)).toEqual([0, 0]);
     });
 
     it('is restored from a copy, and refuses to start without its secret until that is replaced', async () => {
@@ -74,6 +99,14 @@ it.each([
     [{PRIVACY_URL: 'example.com'}, 'PRIVACY_URL must be an https link'],
 ])('refuses to start with %j', async (env, message) => {
     expect(await runCommand(['serve'], env)).toEqual({exitCode: 1, output: expect.stringContaining(message)});
+});
+
+it("takes a stopped PostgreSQL's missing Unix socket for an outage, but not any missing file", async () => {
+    const empty = mkdtempSync(path.join(tmpdir(), 'restaurant-discount-'));
+    const error = await query(`postgres:///none?host=${empty}`, 'SELECT').catch(failure => failure);
+    rmSync(empty, {recursive: true});
+    expect([error.code, isOutage(error)]).toEqual(['ENOENT', true]);
+    expect(isOutage({code: 'ENOENT', syscall: 'open'})).toBe(false);
 });
 
 describeOnPostgres('several instances on one PostgreSQL', () => {

@@ -12,7 +12,9 @@ const limits = {fileSize: photoLimits.bytes + 1, fields: 10, fieldSize: 1024};
 /** The bytes of the form's first file. A form that is malformed or breaks off is the sender's fault, not ours. */
 async function* uploadedBytes(request: FastifyRequest): AsyncGenerator<Buffer> {
     try {
-        yield* found(await request.file()).file;
+        // The form's reader would wait for ever on a sender who has hung up already.
+        const part = request.raw.destroyed ? undefined : await request.file();
+        yield* found(part).file;
     } catch {
         throw invalid({file: problem('required')});
     }

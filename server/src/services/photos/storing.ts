@@ -1,14 +1,11 @@
-import {photoIdLength, type PhotoSize, photoUrlOf, type Reply, type Routes} from '@restaurant-discount/contract';
+import {type PhotoSize, photoUrlOf, type Reply, type Routes} from '@restaurant-discount/contract';
 
-import {Photo} from '../../entities/Photo';
 import {addSeconds} from '../../utils/clock';
 import type {Caller, Context} from '../../utils/context';
 import {reencodePhoto} from '../../utils/images';
-import {randomCode} from '../../utils/random';
 import {found} from '../../utils/refusals';
 import {throttle} from '../throttle';
-
-const idAlphabet = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
+import {keepPhoto} from './keeping';
 
 /** Long enough for a draft begun at dinner to be finished at the weekend. */
 const unattachedSeconds = 7 * 24 * 60 * 60;
@@ -20,8 +17,7 @@ export async function storePhoto(
 ): Promise<Reply<Routes['uploadPhoto']>> {
     await throttle(ctx, 'uploadPhoto', caller.id);
     const {large, small, width, height} = await reencodePhoto(file);
-    const id = randomCode(photoIdLength, idAlphabet);
-    await ctx.db.manager.insert(Photo, {id, memberId: caller.id, large, small, createdAt: ctx.clock()});
+    const id = await keepPhoto(ctx, caller, {large, small});
     return {id, url: photoUrlOf(id), width, height};
 }
 

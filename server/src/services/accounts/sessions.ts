@@ -23,7 +23,11 @@ interface Claims {
 /** Tokens whose signature has been checked. An entry is of use only where its session exists. */
 const checkedTokens = new LRUCache<string, Claims & {exp: number}>({max: 20_000});
 
-async function issueTokens({keyring, clock}: Context, memberId: string, {sid, generation}: Claims): Promise<Tokens> {
+export async function issueTokens(
+    {keyring, clock}: Context,
+    memberId: string,
+    {sid, generation}: Claims,
+): Promise<Tokens> {
     const [accessToken, refreshToken] = await Promise.all([
         signToken(keyring, 'access', {sub: memberId, sid}, addSeconds(clock(), accessSeconds)),
         signToken(keyring, 'refresh', {sid, generation}, addSeconds(clock(), idleSeconds)),
@@ -72,16 +76,13 @@ async function sessionIdOf(ctx: Context, accessToken: string): Promise<string | 
     return claims && now.getTime() < claims.exp * 1000 ? claims.sid : undefined;
 }
 
+export const callerSql = `
+    SELECT m.id, m.role, s.id AS "sessionId" FROM session s JOIN member m ON m.id = s."memberId" WHERE s.id = $1`;
+
 /** Reads the member on every call, so that a deleted, demoted or signed-out account loses access at once. */
 export async function identify(ctx: Context, accessToken: string | undefined): Promise<Caller> {
     const sessionId = accessToken && (await sessionIdOf(ctx, accessToken));
-    const [caller] = sessionId
-        ? await ctx.db.rows<Caller>(
-              `SELECT m.id, m.role, s.id AS "sessionId"
-               FROM session s JOIN member m ON m.id = s."memberId" WHERE s.id = $1`,
-              [sessionId],
-          )
-        : [];
+    const [caller] = sessionId ? await ctx.db.rows<Caller>(callerSql, [sessionId]) : [];
     if (!caller) {
         throw new Refusal('unauthorized');
     }

@@ -14,7 +14,7 @@ import {type ReviewSectionRows, reviewSectionSql, toReviewSection} from '../revi
 type DetailRow = Restaurant & {offers: OfferRow[]; held: RedemptionRow[]; reviewRows: ReviewSectionRows};
 
 /** One statement, so that stock, holdings and ratings agree. The values are the restaurant, the viewer, now and today. */
-const detailSql = `
+export const detailSql = `
     SELECT r.*, ${heldAtSql('$2', 'r.id', '$3')} AS held, ${reviewSectionSql('r.id', '$2')} AS "reviewRows", (
         SELECT coalesce(json_agg(o ORDER BY o.availability <> 'available', ${bestFirstSql}), '[]')
         FROM (

@@ -23,6 +23,8 @@ export const colors = {
     white: '#ffffff',
     black: '#000000',
     scrim: 'rgba(0, 0, 0, 0.45)',
+    /** Over a picture. White text on it reaches 4.5:1 whatever lies beneath. */
+    veil: 'rgba(0, 0, 0, 0.6)',
 } as const;
 
 export const spacing = {xs: 4, s: 8, m: 16, l: 24, xl: 32} as const;

@@ -5,4 +5,6 @@ export interface ReviewScreens {
     'Reviews/Blocked': object;
     'Reviews/Write': {restaurantId: string};
     'Reviews/Report': {reviewId: string};
+    'Admin/Reviews': object;
+    'Admin/RefusedWords': object;
 }

@@ -12,4 +12,10 @@ export const reviewScreens: Registry<ReviewScreens> = {
     },
     'Reviews/Write': {opens: 'modal', title: 'reviews.write.title', load: () => require('../Reviews/Write').default},
     'Reviews/Report': {opens: 'modal', title: 'reviews.report.title', load: () => require('../Reviews/Report').default},
+    'Admin/Reviews': {opens: 'push', title: 'reviews.queue.title', load: () => require('../Admin/Reviews').default},
+    'Admin/RefusedWords': {
+        opens: 'modal',
+        title: 'reviews.words.title',
+        load: () => require('../Admin/RefusedWords').default,
+    },
 };

@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, radius} from '../styles/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+/** A few words over the lower corner of a picture. */
+export function PhotoTag({title, icon}: {title: string; icon?: IconName}): ReactElement {
+    return (
+        <View style={styles.tag}>
+            {icon && <Icon name={icon} size={11} color={colors.white} />}
+            <Text variant="caption" color="white" bold maxFontSizeMultiplier={1.3}>
+                {title}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tag: {
+        position: 'absolute',
+        right: 6,
+        bottom: 6,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        paddingHorizontal: 7,
+        paddingVertical: 1,
+        borderRadius: radius.small,
+        backgroundColor: colors.veil,
+        pointerEvents: 'none',
+    },
+});

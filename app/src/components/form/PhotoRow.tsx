@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import type {PhotoUploads} from '../../definitions/photos';
+import {colors, layout, radius, spacing} from '../../styles/theme';
+import {describeFailure} from '../../utils/failureWords';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {FieldRow} from './FieldRow';
+import {PhotoTile} from './PhotoTile';
+import {type FieldProps, useField} from './useField';
+
+interface Props<Input extends FieldValues, Output> extends FieldProps<Input, Output> {
+    uploads: PhotoUploads;
+}
+
+/** A grid of a form's photos, each with its progress, retry and remove, and a tile that adds more. */
+export function PhotoRow<Input extends FieldValues, Output>(props: Props<Input, Output>): ReactElement {
+    const {uploads} = props;
+    const {slots, max} = uploads;
+    const {t} = useTranslation();
+    const {error} = useField(props);
+    const failures = slots.flatMap(({failure}, index) =>
+        failure ? t('reviews.photos.failed', {number: index + 1, reason: describeFailure(failure)}) : [],
+    );
+    return (
+        <FieldRow label={props.label} hint={props.hint} error={failures.join('\n') || error} place="below">
+            <View style={styles.grid}>
+                {slots.map((slot, index) => (
+                    <View key={slot.key} style={styles.cell}>
+                        <PhotoTile slot={slot} number={index + 1} uploads={uploads} />
+                    </View>
+                ))}
+                {slots.length < max && (
+                    <View style={styles.cell}>
+                        <Pressable
+                            role="button"
+                            aria-label={t('reviews.photos.add')}
+                            onPress={() => uploads.add()}
+                            style={({pressed}) => [styles.add, layout.centered, pressed && layout.pressed]}>
+                            <Icon name="camera" size={22} color={colors.primary} />
+                            <Text variant="caption" color="primary" bold centered maxFontSizeMultiplier={1.3}>
+                                {t('reviews.photos.add')}
+                            </Text>
+                            <Text variant="caption" maxFontSizeMultiplier={1.3}>{`${slots.length} / ${max}`}</Text>
+                        </Pressable>
+                    </View>
+                )}
+            </View>
+        </FieldRow>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs},
+    cell: {width: '33.33%', aspectRatio: 1, padding: spacing.xs},
+    add: {
+        flex: 1,
+        gap: 2,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: colors.primary,
+        borderRadius: radius.box,
+    },
+});

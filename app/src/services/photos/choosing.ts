@@ -1,0 +1,47 @@
+import {Linking} from 'react-native';
+
+import type {PhotoOrigin, PickedPhoto} from '../../definitions/photos';
+import {showAlert} from '../../utils/alert';
+import {showNotice} from '../../utils/dialogs';
+import {i18n} from '../../utils/i18n';
+import {photoOrigins, pickPhotos} from '../../utils/photoPicker';
+
+async function askOrigin(): Promise<PhotoOrigin | undefined> {
+    if (photoOrigins.length === 1) {
+        return photoOrigins[0];
+    }
+    const choice = await showAlert(i18n.t('reviews.photos.add'), undefined, [
+        ...photoOrigins.map(origin => ({label: i18n.t(`reviews.photos.origins.${origin}`)})),
+        {label: i18n.t('common.cancel'), style: 'cancel'},
+    ]);
+    return choice === undefined ? undefined : photoOrigins[choice];
+}
+
+async function offerSettings(): Promise<void> {
+    const choice = await showAlert(i18n.t('reviews.photos.denied'), i18n.t('reviews.photos.deniedHelp'), [
+        {label: i18n.t('common.cancel'), style: 'cancel'},
+        {label: i18n.t('reviews.photos.openSettings')},
+    ]);
+    if (choice === 1) {
+        await Linking.openSettings();
+    }
+}
+
+/** Lets the member choose up to `room` photos, and tells them whatever stands in the way. */
+export async function choosePhotos(room: number): Promise<PickedPhoto[]> {
+    const origin = await askOrigin();
+    const picked = origin ? await pickPhotos(origin, room) : [];
+    if (picked === 'denied') {
+        await offerSettings();
+        return [];
+    }
+    if (picked === 'unavailable') {
+        await showNotice(i18n.t('reviews.photos.unavailable'));
+        return [];
+    }
+    // Browsers and older Android pickers ignore the limit.
+    if (picked.length > room) {
+        void showNotice(i18n.t('reviews.photos.leftOut', {count: picked.length - room}));
+    }
+    return picked.slice(0, room);
+}

@@ -17,6 +17,7 @@ interface Props {
     fit?: 'cover' | 'contain';
     /** Shown while it loads, and when there is none. */
     icon?: IconName;
+    iconColor?: string;
     /** Without one, screen readers skip it. */
     label?: string;
 }
@@ -28,13 +29,14 @@ export function Photo({
     restricted = false,
     fit = 'cover',
     icon = 'utensils',
+    iconColor = colors.faint,
     label,
 }: Props): ReactElement {
     const source = useMemo(() => (url ? photoSource(url, size, restricted) : undefined), [url, size, restricted]);
     const access = label ? ({accessible: true, role: 'img', 'aria-label': label} as const) : {'aria-hidden': true};
     return (
         <View {...access} style={[styles.frame, layout.centered, style]}>
-            <Icon name={icon} size={size === 'small' ? 22 : 44} color={colors.faint} />
+            <Icon name={icon} size={size === 'small' ? 22 : 44} color={iconColor} />
             {source && (
                 <Image
                     source={source}

@@ -8,6 +8,8 @@ import {Text} from './Text';
 
 interface Props {
     title: string;
+    /** Sets the title in the heavier type of a name. */
+    strong?: boolean;
     subtitle?: string;
     icon?: IconName;
     /** A picture or an avatar, in place of the icon. */
@@ -40,7 +42,11 @@ export function Row(props: Props): ReactElement {
                     </View>
                 )}
                 <View style={styles.texts}>
-                    <Text color={disabled ? 'muted' : danger ? 'danger' : 'text'}>{title}</Text>
+                    <Text
+                        variant={props.strong ? 'title' : 'body'}
+                        color={disabled ? 'muted' : danger ? 'danger' : 'text'}>
+                        {title}
+                    </Text>
                     {subtitle ? <Text variant="subtitle">{subtitle}</Text> : null}
                     {props.children}
                 </View>

@@ -11,13 +11,18 @@ import {metresBetween} from './search/distance';
 const askedKey = 'location-asked';
 /** A fix wanders by about this much on a table, which is no reason to reorder a list. */
 const noiseMetres = 30;
+/** When no new fix comes, the last one stands for this long. */
+const keepMilliseconds = 15 * 60_000;
+
+let fixedAt = 0;
 
 function note(result: Position | NoPosition): void {
     const {position} = useLocation.getState();
     if (typeof result === 'object') {
+        fixedAt = Date.now();
         const hasMoved = !position || metresBetween(position, result) > noiseMetres;
         useLocation.setState({position: hasMoved ? result : position, trouble: undefined});
-    } else if (result !== 'unavailable') {
+    } else if (result !== 'unavailable' || Date.now() - fixedAt > keepMilliseconds) {
         useLocation.setState({position: undefined});
     }
 }

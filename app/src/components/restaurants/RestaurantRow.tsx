@@ -1,4 +1,10 @@
-import {type CatalogueItem, categoryLabels, type Language, placeName} from '@restaurant-discount/contract';
+import {
+    type CatalogueItem,
+    categoryLabels,
+    type Language,
+    type OfferKind,
+    placeName,
+} from '@restaurant-discount/contract';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -19,63 +25,92 @@ interface Props {
     language: Language;
     /** From the diner, when their position is known. */
     metres: number | undefined;
-    /** Its offer is that of an earlier day. */
+    /** Its offers are those of an earlier day. */
     offerIsPast: boolean;
+    /** The offer kinds of the filter. A row whose best offer is of another kind says why it is listed. */
+    wantedOffers: OfferKind[];
     onPress: (item: CatalogueItem) => void;
 }
 
-export const RestaurantRow = memo(function ListedRestaurant(props: Props): ReactElement {
-    const {item, language, metres, offerIsPast, onPress} = props;
+function Rating({item: {ratingAvg, ratingCount}}: {item: CatalogueItem}): ReactElement {
     const {t} = useTranslation();
-    const {bestOffer, ratingCount} = item;
-    const look = kindLooks[item.category];
-    const kinds = [...new Set([item.category, ...item.extraCategories])]
-        .map(kind => categoryLabels[kind][language])
-        .join(t('discover.listSeparator'));
-    const stars = item.ratingAvg?.toFixed(1);
-    const place = placeName(language, item.city, item.district);
-    const distance = metres === undefined ? undefined : formatDistance(metres, item.approximate);
-    const offer = bestOffer && (offerIsPast ? t('discover.pastOffer', {title: bestOffer.title}) : bestOffer.title);
-    const offerInk = offerIsPast ? 'muted' : 'success';
-    const rating = stars ? t('discover.rating', {stars, count: ratingCount}) : t('common.noRatings');
+    if (ratingAvg === null) {
+        return <Text variant="subtitle">{t('common.noRatings')}</Text>;
+    }
+    const stars = ratingAvg.toFixed(1);
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={t('discover.rating', {stars, count: ratingCount})}
+            style={styles.rating}>
+            <Icon name="star" size={12} color={colors.star} />
+            <Text variant="subtitle" color="text" bold>
+                {stars}
+            </Text>
+            <Text variant="subtitle">({formatNumber(ratingCount)})</Text>
+        </View>
+    );
+}
 
+function OfferLine({kind, title, isPast}: {kind: OfferKind; title: string; isPast: boolean}): ReactElement {
+    const ink = isPast ? 'muted' : 'success';
+    return (
+        <View style={styles.offer}>
+            <Icon name={offerIcons[kind]} size={12} color={colors[ink]} />
+            <Text variant="subtitle" color={ink} bold={!isPast} numberOfLines={2}>
+                {title}
+            </Text>
+        </View>
+    );
+}
+
+export const RestaurantRow = memo(function ListedRestaurant(props: Props): ReactElement {
+    const {item, language, metres, offerIsPast, wantedOffers, onPress} = props;
+    const {t} = useTranslation();
+    const {bestOffer} = item;
+    const look = kindLooks[item.category];
+    const kinds = [...new Set([item.category, ...item.extraCategories])];
+    const otherOffer = bestOffer && !wantedOffers.includes(bestOffer.kind) ? wantedOffers[0] : undefined;
+    const dot = <Text variant="subtitle"> · </Text>;
+    const photoStyle = [styles.photo, {backgroundColor: look.tint}];
+
+    // Each fact is a text of its own, so that a line breaks between facts and not inside a Chinese word.
     return (
         <Row
+            strong
             title={item.name}
-            label={[item.name, rating, kinds, distance, place, offer].filter(Boolean).join('. ')}
             testID="restaurant-row"
             chevron={false}
             onPress={() => onPress(item)}
-            left={<Photo url={item.photoUrl} icon={look.icon} style={[styles.photo, {backgroundColor: look.tint}]} />}>
-            <Text variant="subtitle" numberOfLines={2}>
-                {stars ? (
-                    <>
-                        <Icon name="star" size={12} color={colors.star} />{' '}
-                        <Text variant="subtitle" color="text" bold>
-                            {stars}
-                        </Text>
-                        {` (${formatNumber(ratingCount)})`}
-                    </>
-                ) : (
-                    rating
-                )}
-                {` · ${kinds}`}
-            </Text>
-            <Text variant="subtitle" numberOfLines={2}>
-                {distance && (
+            left={<Photo url={item.photoUrl} icon={look.icon} iconColor={look.color} style={photoStyle} />}>
+            <View style={styles.facts}>
+                <Rating item={item} />
+                {dot}
+                {kinds.map((kind, at) => (
+                    <Text key={kind} variant="subtitle">
+                        {categoryLabels[kind][language] + (at < kinds.length - 1 ? t('discover.listSeparator') : '')}
+                    </Text>
+                ))}
+            </View>
+            <View style={styles.facts}>
+                {metres !== undefined && (
                     <Text variant="subtitle" color="text">
-                        {distance}
+                        {formatDistance(metres, item.approximate)}
                     </Text>
                 )}
-                {distance ? ` · ${place}` : place}
-            </Text>
+                {metres !== undefined && dot}
+                <Text variant="subtitle">{placeName(language, item.city, item.district)}</Text>
+            </View>
             {bestOffer && (
-                <View style={styles.offer}>
-                    <Icon name={offerIcons[bestOffer.kind]} size={12} color={colors[offerInk]} />
-                    <Text variant="subtitle" color={offerInk} bold={!offerIsPast} numberOfLines={2}>
-                        {offer}
-                    </Text>
-                </View>
+                <OfferLine
+                    kind={bestOffer.kind}
+                    title={offerIsPast ? t('discover.pastOffer', {title: bestOffer.title}) : bestOffer.title}
+                    isPast={offerIsPast}
+                />
+            )}
+            {otherOffer && (
+                <OfferLine kind={otherOffer} title={t(`discover.alsoOffers.${otherOffer}`)} isPast={offerIsPast} />
             )}
         </Row>
     );
@@ -83,5 +118,7 @@ export const RestaurantRow = memo(function ListedRestaurant(props: Props): React
 
 const styles = StyleSheet.create({
     photo: {alignSelf: 'flex-start', width: rowPhotoSide, height: rowPhotoSide, borderRadius: radius.box},
-    offer: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs + 2},
+    facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+    rating: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+    offer: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
 });

@@ -17,7 +17,8 @@ export const discover = {
     kilometres: '{{distance}} km',
     approximate: 'Approx. {{distance}}',
     offerKinds: {discount: 'Discount', free_item: 'Free dish'},
-    pastOffer: 'Was: {{title}}',
+    alsoOffers: {discount: 'Also has a discount', free_item: 'Also has a free dish'},
+    pastOffer: 'Last seen: {{title}}',
     pastOffers: 'Offers are as of {{day}} and may have ended.',
     empty: {
         title: 'No restaurants match.',

@@ -25,6 +25,8 @@ export default function MapScreen(): ReactElement {
     const found = useDeferredValue(
         useWhileShown(useMemo(() => ({items, selection, query}), [items, selection, query])),
     );
+    // Not memo(): React 19.2 leaves effect events stale inside such a component.
+    const map = useMemo(() => size && <PinMap found={found} size={size} />, [found, size]);
 
     const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={layout.block} />;
     return (
@@ -35,7 +37,7 @@ export default function MapScreen(): ReactElement {
                 testID="map-area"
                 style={layout.fill}
                 onLayout={({nativeEvent}) => nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)}>
-                {size && <PinMap found={found} size={size} />}
+                {map}
                 {items.length === 0 && (
                     <ScrollView keyboardShouldPersistTaps="handled" style={[StyleSheet.absoluteFill, styles.veil]}>
                         {catalogue.data ? (

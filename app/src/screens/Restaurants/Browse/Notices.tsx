@@ -36,7 +36,9 @@ export function Notices({results}: {results: Results}): ReactElement {
             {offersDay && catalogue.offline && (
                 <Banner icon="history" message={t('discover.pastOffers', {day: formatDay(offersDay)})} />
             )}
-            {isNear && <Banner icon="search" message={t('discover.nearNote', {query: query.trim()})} />}
+            {isNear && results.items.length > 0 && (
+                <Banner icon="search" message={t('discover.nearNote', {query: query.trim()})} />
+            )}
         </>
     );
 }

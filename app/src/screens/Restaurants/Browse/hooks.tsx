@@ -41,6 +41,7 @@ type RenderRow = (row: {item: CatalogueItem}) => ReactElement;
 
 export function useRenderRow(origin: Position | undefined, offerIsPast: boolean): RenderRow {
     const language = useLanguage();
+    const wantedOffers = useFilters(filters => filters.selection.offerKinds);
     return useCallback(
         ({item}) => (
             <RestaurantRow
@@ -48,9 +49,10 @@ export function useRenderRow(origin: Position | undefined, offerIsPast: boolean)
                 language={language}
                 metres={origin && metresBetween(origin, item)}
                 offerIsPast={offerIsPast}
+                wantedOffers={wantedOffers}
                 onPress={openRestaurant}
             />
         ),
-        [language, origin, offerIsPast],
+        [language, origin, offerIsPast, wantedOffers],
     );
 }

@@ -5,7 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import {PinMark} from '../../../components/restaurants/PinMark';
 import {Text} from '../../../components/Text';
-import type {Position} from '../../../definitions/geography';
+import type {Point, Position} from '../../../definitions/geography';
 import {boundsOf, dragged, isWithin, toScreen, zoomed} from '../../../services/map/projection';
 import {mapColors} from '../../../styles/kinds';
 import {colors, layout, radius, spacing, touchTarget} from '../../../styles/theme';
@@ -36,11 +36,15 @@ export function DrawnMap({camera, size, pins, position, labelOf, onMove, onPin}:
                 onMove(last => dragged(last, {x: changeX, y: changeY}));
             })
             .onFinalize(() => setTimeout(() => (wasDragged.current = false)));
+        // The fingers give the focus, since in a browser the gesture's own is measured from the page, not the view.
+        // It is kept in an object because the worklets plugin gives each callback its own copy of a variable.
+        const fingers: {focus?: Point} = {};
         const pinch = Gesture.Pinch()
             .runOnJS(true)
-            .onChange(({scaleChange, focalX, focalY}) =>
-                onMove(last => zoomed(last, Math.log2(scaleChange), size, {x: focalX, y: focalY})),
-            );
+            .onTouchesMove(({allTouches: [one, other]}) => {
+                fingers.focus = one && other && {x: (one.x + other.x) / 2, y: (one.y + other.y) / 2};
+            })
+            .onChange(({scaleChange}) => onMove(last => zoomed(last, Math.log2(scaleChange), size, fingers.focus)));
         return Gesture.Simultaneous(pan, pinch);
     }, [onMove, size]);
 

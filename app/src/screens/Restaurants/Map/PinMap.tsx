@@ -1,5 +1,5 @@
 import {categoryLabels} from '@restaurant-discount/contract';
-import {memo, type ReactElement, useMemo} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
@@ -17,7 +17,7 @@ import {MapSurface} from './MapSurface';
 import {type Found, useCamera} from './useCamera';
 
 /** Pins, clusters and controls over whichever map this phone has. */
-export const PinMap = memo(function Pins({found, size}: {found: Found; size: Size}): ReactElement {
+export function PinMap({found, size}: {found: Found; size: Size}): ReactElement {
     const {t} = useTranslation();
     const language = useLanguage();
     const navigator = useNavigator();
@@ -52,7 +52,7 @@ export const PinMap = memo(function Pins({found, size}: {found: Found; size: Siz
                     style={styles.showAll}
                 />
             )}
-            <View style={styles.controls}>
+            <View style={[styles.controls, items.length === 0 && styles.hidden]}>
                 <View style={styles.floating}>
                     <IconButton icon="plus" color={colors.text} label={t('discover.map.zoomIn')} onPress={zoomBy(1)} />
                     <IconButton
@@ -81,12 +81,13 @@ export const PinMap = memo(function Pins({found, size}: {found: Found; size: Siz
             </View>
         </>
     );
-});
+}
 
 const styles = StyleSheet.create({
     showAll: {position: 'absolute', top: spacing.m, alignSelf: 'center', maxWidth: '90%'},
     // Clear of the native maps' own credits, which sit along the bottom edge.
     controls: {position: 'absolute', right: 12, bottom: spacing.xl, gap: spacing.s},
     floating: {borderRadius: radius.round, backgroundColor: colors.white, boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)'},
+    hidden: {display: 'none'},
     spinner: {width: touchTarget, height: touchTarget},
 });

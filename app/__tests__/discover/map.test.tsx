@@ -1,0 +1,113 @@
+import {Platform} from 'react-native';
+
+import {
+    appModule,
+    arriveAt,
+    fireEvent,
+    launchApp,
+    openTab,
+    phone,
+    screen,
+    see,
+    tap,
+    waitFor,
+    withStandin,
+} from '../support/app';
+import {location} from '../support/doubles/location';
+import {atTaipei101, buildTown} from './town';
+
+const world = withStandin();
+beforeAll(async () => {
+    await buildTown(world);
+    await world.restaurant({name: '海線小吃', category: 'other', address: '臺中市大安區中山南路2號'});
+});
+afterEach(() => jest.restoreAllMocks());
+
+async function openMap() {
+    await launchApp();
+    await see('鼎泰豐');
+    await openTab('map');
+    fireEvent(await screen.findByTestId('map-area'), 'layout', {nativeEvent: {layout: {width: 390, height: 570}}});
+}
+
+function expectCentre(latitude, longitude) {
+    const near = {latitude: expect.closeTo(latitude, 1), longitude: expect.closeTo(longitude, 2)};
+    return waitFor(() => expect(screen.getByTestId('native-map').props.shownRegion).toMatchObject(near));
+}
+
+function expectPins(labels) {
+    const pins = () => screen.getByTestId('native-map').findAllByType('Marker');
+    return waitFor(() => expect(new Set(pins().map(pin => pin.props['aria-label']))).toEqual(new Set(labels)));
+}
+
+test('denied, it looks at Taipei, asks only once, and a pin leads through its preview to Detail', async () => {
+    await openMap();
+    await expectCentre(25.044, 121.54);
+    await expectPins(['2 restaurants', '鼎泰豐, Well-known', 'Corner Coffee, Cafés']);
+    expect(location.prompts).toBe(1);
+    expect(screen.getByTestId('native-map').props.showsUserLocation).toBe(false);
+
+    await tap('鼎泰豐, Well-known');
+    await see('招待小菜');
+    await tap('View restaurant');
+    await arriveAt('Restaurants/Detail');
+
+    location.permission = 'undecided';
+    await openMap();
+    await expectCentre(25.044, 121.54);
+    expect(location.prompts).toBe(1);
+}, 240_000);
+
+test('granted, it centres on the diner', async () => {
+    Object.assign(location, {answer: 'granted', position: atTaipei101});
+    await openMap();
+    await expectCentre(25.034, 121.5645);
+});
+
+test('a diner abroad looks at Taipei', async () => {
+    Object.assign(location, {permission: 'granted', position: {latitude: 34.05, longitude: -118.24}});
+    await openMap();
+    await waitFor(() => expect(screen.getByTestId('native-map').props.showsUserLocation).toBe(true));
+    await expectCentre(25.044, 121.54);
+});
+
+test('a kind filters the pins, and the map goes to results that are out of sight', async () => {
+    await openMap();
+    await tap('Cafés');
+    await expectPins(['Corner Coffee, Cafés']);
+    await expectCentre(25.044, 121.54);
+    await tap('Chains');
+    await tap('Cafés');
+    await expectPins(['阿明火鍋, Chains']);
+});
+
+test('restaurants that share an approximate pin are listed together', async () => {
+    await openMap();
+    await tap('Filters');
+    await tap('Taichung City');
+    await tap('Show 2 results');
+    await arriveAt('Restaurants/Map');
+    await tap('2 restaurants');
+    await see('2 restaurants here');
+    await see(/marks the district’s centre/);
+    await tap('海線小吃');
+    await arriveAt('Restaurants/Detail');
+});
+
+test('panned away from every pin, it offers the way back', async () => {
+    await openMap();
+    await expectCentre(25.044, 121.54);
+    const atSea = {latitude: 23, longitude: 122, latitudeDelta: 0.1, longitudeDelta: 0.1};
+    fireEvent(screen.getByTestId('native-map'), 'regionChangeComplete', atSea);
+    await tap('None here. Show all 6');
+    await expectPins(['4 restaurants', '2 restaurants']);
+});
+
+test.each([
+    ['', 'DrawnMap'],
+    ['a-key', 'NativeMap'],
+])('Android with the Maps key %j gets the %s', (key, name) => {
+    phone.config.GOOGLE_MAPS_API_KEY = key;
+    jest.replaceProperty(Platform, 'OS', 'android');
+    expect(appModule('screens/Restaurants/Map/MapSurface').MapSurface.name).toBe(name);
+});

@@ -1,13 +1,12 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import staticFiles from '@fastify/static';
 import {serverTimeHeader} from '@restaurant-discount/contract';
 import fastify, {type FastifyInstance, LogController} from 'fastify';
 
 import {routeGroups} from './routes';
 import {Api} from './routes/Api';
 import {answerFailure} from './routes/failures';
+import {servePreview} from './routes/preview';
 import type {Context} from './utils/context';
 import {loggerOptions, type LogStream} from './utils/logging';
 import {Refusal} from './utils/refusals';
@@ -44,7 +43,7 @@ export async function buildApp(ctx: Context, options: AppOptions = {}): Promise<
     acceptEmptyJson(app);
 
     app.addHook('onSend', (_request, reply, payload, done) => {
-        reply.header(serverTimeHeader, ctx.clock().toISOString());
+        reply.header(serverTimeHeader, ctx.clock().toISOString()).header('x-content-type-options', 'nosniff');
         if (!reply.hasHeader('cache-control')) {
             reply.header('cache-control', 'no-store');
         }
@@ -55,16 +54,14 @@ export async function buildApp(ctx: Context, options: AppOptions = {}): Promise<
         done();
     });
 
-    await app.register(helmet, {
-        contentSecurityPolicy: {
-            directives: {
-                imgSrc: ["'self'", 'https:', 'data:', 'blob:'],
-                connectSrc: ["'self'", 'data:', 'blob:'],
-                upgradeInsecureRequests: null,
-            },
-        },
+    await app.register(compress, {
+        encodings: ['gzip'],
+        threshold: 2048,
+        // A page of reviews costs far less in one quick call than through a stream.
+        syncThreshold: 64 * 1024,
+        zlibOptions: {level: 1},
+        globalDecompression: false,
     });
-    await app.register(compress, {threshold: 4096, encodings: ['gzip'], globalDecompression: false});
     if (ctx.settings.rateLimits) {
         await app.register(rateLimit, {
             max: callsAMinute,
@@ -78,7 +75,7 @@ export async function buildApp(ctx: Context, options: AppOptions = {}): Promise<
     const api = new Api(app, ctx);
     routeGroups.forEach(serveGroup => serveGroup(api));
     if (options.previewFolder) {
-        await app.register(staticFiles, {root: options.previewFolder});
+        await app.register(servePreview, {folder: options.previewFolder});
     }
     return app;
 }

@@ -2,7 +2,7 @@ import {checkInput, type Parsed, problem, type Reply, type Route} from '@restaur
 import type {FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions} from 'fastify';
 import type {GenericSchema} from 'valibot';
 
-import {identify} from '../services/accounts/sessions';
+import {type Identify, makeIdentify} from '../services/accounts/callers';
 import type {Caller, Context} from '../utils/context';
 import {invalid, Refusal} from '../utils/refusals';
 
@@ -44,10 +44,14 @@ function idempotencyKeyOf(request: FastifyRequest): string | undefined {
 
 /** Serves the contract's routes. Access and validation come from the contract, so no route can forget them. */
 export class Api {
+    private readonly identify: Identify;
+
     constructor(
         readonly app: FastifyInstance,
         readonly ctx: Context,
-    ) {}
+    ) {
+        this.identify = makeIdentify(ctx);
+    }
 
     serve<R extends Route>(route: R, handle: Handler<R>, options: RouteShorthandOptions = {}): void {
         this.app.route({
@@ -77,7 +81,7 @@ export class Api {
         if (access === 'open' || (access === 'public' && !authorization)) {
             return undefined;
         }
-        const caller = await identify(this.ctx, /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1]);
+        const caller = await this.identify(/^Bearer (\S+)$/i.exec(authorization ?? '')?.[1]);
         if (access === 'admin' && caller.role !== 'admin') {
             throw new Refusal('forbidden');
         }

@@ -1,5 +1,6 @@
 import {routes} from '@restaurant-discount/contract';
 
+import {deleteAccount} from '../services/accounts/deletion';
 import {editMember, readMember, register} from '../services/accounts/members';
 import {changePassword, issueResetCode, resetPassword, signIn} from '../services/accounts/passwords';
 import {endSession, refreshSession} from '../services/accounts/sessions';
@@ -16,5 +17,6 @@ export function serveAccounts(api: Api): void {
     api.serve(routes.me, ({caller}) => readMember(ctx, caller));
     api.serve(routes.editMe, ({caller, body}) => editMember(ctx, caller, body));
     api.serve(routes.changePassword, ({caller, body}) => changePassword(ctx, caller, body));
+    api.serve(routes.deleteMe, ({caller}) => deleteAccount(ctx, caller));
     api.serve(routes.issueResetCode, ({body}) => issueResetCode(ctx, body.email));
 }

@@ -1,6 +1,5 @@
 import {routes} from '@restaurant-discount/contract';
 
-import {deleteAccount} from '../services/accounts/deletion';
 import {blockAuthor, listBlocks, unblockAuthor} from '../services/reviews/blocks';
 import {listReviews} from '../services/reviews/listing';
 import {decideOnReview, listQueue, reportReview} from '../services/reviews/moderation';
@@ -28,6 +27,4 @@ export function serveReviews(api: Api): void {
     api.serve(routes.dismissReports, ({params}) => decideOnReview(ctx, params.id));
     api.serve(routes.refusedWords, async () => ({words: await listRefusedWords(ctx.db)}));
     api.serve(routes.setRefusedWords, async ({body}) => ({words: await setRefusedWords(ctx, body.words)}));
-
-    api.serve(routes.deleteMe, ({caller}) => deleteAccount(ctx, caller));
 }

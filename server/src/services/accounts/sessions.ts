@@ -1,13 +1,12 @@
 import {randomUUID} from 'node:crypto';
 
 import type {SignedIn, Tokens} from '@restaurant-discount/contract';
-import {LRUCache} from 'lru-cache';
 
 import type {Member} from '../../entities/Member';
 import {Session} from '../../entities/Session';
 import {toMemberView} from '../../factories/members';
 import {addSeconds} from '../../utils/clock';
-import type {Caller, Context} from '../../utils/context';
+import type {Context} from '../../utils/context';
 import type {Sql} from '../../utils/database/Database';
 import {Refusal} from '../../utils/refusals';
 import {readToken, signToken} from '../../utils/tokens';
@@ -19,9 +18,6 @@ interface Claims {
     sid: string;
     generation: number;
 }
-
-/** Tokens whose signature has been checked. An entry is of use only where its session exists. */
-const checkedTokens = new LRUCache<string, Claims & {exp: number}>({max: 20_000});
 
 export async function issueTokens(
     {keyring, clock}: Context,
@@ -64,27 +60,4 @@ export async function endSession(ctx: Context, refreshToken: string): Promise<vo
     if (claims) {
         await ctx.db.manager.delete(Session, {id: claims.sid});
     }
-}
-
-async function sessionIdOf(ctx: Context, accessToken: string): Promise<string | undefined> {
-    const now = ctx.clock();
-    let claims = checkedTokens.get(accessToken);
-    if (!claims) {
-        claims = await readToken<Claims>(ctx.keyring, 'access', accessToken, now);
-        checkedTokens.set(accessToken, claims);
-    }
-    return claims && now.getTime() < claims.exp * 1000 ? claims.sid : undefined;
-}
-
-export const callerSql = `
-    SELECT m.id, m.role, s.id AS "sessionId" FROM session s JOIN member m ON m.id = s."memberId" WHERE s.id = $1`;
-
-/** Reads the member on every call, so that a deleted, demoted or signed-out account loses access at once. */
-export async function identify(ctx: Context, accessToken: string | undefined): Promise<Caller> {
-    const sessionId = accessToken && (await sessionIdOf(ctx, accessToken));
-    const [caller] = sessionId ? await ctx.db.rows<Caller>(callerSql, [sessionId]) : [];
-    if (!caller) {
-        throw new Refusal('unauthorized');
-    }
-    return caller;
 }

@@ -6,6 +6,7 @@ import {createGzip} from 'node:zlib';
 import {taipeiDay} from '@restaurant-discount/contract';
 
 import {type CatalogueRow, toCatalogueItem} from '../../factories/restaurants';
+import {batched} from '../../utils/batching';
 import type {Context} from '../../utils/context';
 import {availabilitySql, bestFirstSql} from '../offers/availability';
 
@@ -57,6 +58,11 @@ export class CatalogueCache {
     private packed?: PackedCatalogue;
     private packing?: Promise<PackedCatalogue>;
 
+    private readonly storedVersion = batched<void, number>(async () => {
+        const [row] = await this.ctx.db.rows<{version: string}>('SELECT version FROM catalogue_version');
+        return Number(row?.version);
+    });
+
     constructor(private readonly ctx: Context) {}
 
     async read(): Promise<PackedCatalogue> {
@@ -72,11 +78,6 @@ export class CatalogueCache {
             return earlier;
         }
         return (this.packing ??= this.pack().finally(() => (this.packing = undefined)));
-    }
-
-    private async storedVersion(): Promise<number> {
-        const [row] = await this.ctx.db.rows<{version: string}>('SELECT version FROM catalogue_version');
-        return Number(row?.version);
     }
 
     private async pack(): Promise<PackedCatalogue> {

@@ -1,0 +1,38 @@
+import {LRUCache} from 'lru-cache';
+
+import {batched} from '../../utils/batching';
+import type {Caller, Context} from '../../utils/context';
+import {Refusal} from '../../utils/refusals';
+import {readToken} from '../../utils/tokens';
+
+/** The member behind an access token. */
+export type Identify = (accessToken: string | undefined) => Promise<Caller>;
+
+export const callersSql = `
+    SELECT m.id, m.role, s.id AS "sessionId"
+    FROM unnest((SELECT $1::uuid[])) asked (id) JOIN session s USING (id) JOIN member m ON m.id = s."memberId"`;
+
+/** The member is read for every call, so that a deleted, demoted or signed-out account loses access at once. */
+export function makeIdentify({db, clock, keyring}: Context): Identify {
+    const checkedTokens = new LRUCache<string, {sid: string; exp: number}>({max: 20_000});
+    const readCallers = batched((sessionIds: string[]) => db.rows<Caller>(callersSql, [sessionIds]));
+
+    async function sessionIdOf(accessToken: string): Promise<string | undefined> {
+        const now = clock();
+        let claims = checkedTokens.get(accessToken);
+        if (!claims) {
+            claims = await readToken<{sid: string}>(keyring, 'access', accessToken, now);
+            checkedTokens.set(accessToken, claims);
+        }
+        return claims && now.getTime() < claims.exp * 1000 ? claims.sid : undefined;
+    }
+
+    return async accessToken => {
+        const sessionId = accessToken && (await sessionIdOf(accessToken));
+        const caller = sessionId && (await readCallers(sessionId)).find(each => each.sessionId === sessionId);
+        if (!caller) {
+            throw new Refusal('unauthorized');
+        }
+        return caller;
+    };
+}

@@ -1,1 +1,22 @@
-export const detail = {title: 'Restaurant'};
+export const detail = {
+    title: 'Restaurant',
+    photo: 'Photo {{number}} of {{total}}',
+    photos: 'Photos',
+    previousPhoto: 'Previous photo',
+    nextPhoto: 'Next photo',
+    reviewCount_one: '{{total}} review',
+    reviewCount_other: '{{total}} reviews',
+    kindLabel: '{{kind}}: show all',
+    closed: 'This restaurant has closed. It has no offers now.',
+    demo: 'Demo data: this restaurant is fictional.',
+    reserve: 'Reserve',
+    call: 'Call',
+    directions: 'Directions',
+    information: 'Information',
+    address: 'Address',
+    hours: 'Opening hours',
+    noHours: 'Not listed. Check with the restaurant.',
+    phone: 'Phone',
+    callNumber: 'Call {{number}}',
+    linkFailed: 'No app on this phone could open this',
+};

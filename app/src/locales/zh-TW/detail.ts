@@ -1,4 +1,24 @@
 import type {detail as english} from '../en/detail';
 import type {Translation} from '../translation';
 
-export const detail: Translation<typeof english> = {title: '餐廳'};
+export const detail: Translation<typeof english> = {
+    title: '餐廳',
+    photo: '第 {{number}} 張照片，共 {{total}} 張',
+    photos: '照片',
+    previousPhoto: '上一張照片',
+    nextPhoto: '下一張照片',
+    reviewCount: '{{total}} 則評論',
+    kindLabel: '查看所有{{kind}}',
+    closed: '這家餐廳已停業，目前沒有優惠。',
+    demo: '示範資料：這家餐廳是虛構的。',
+    reserve: '訂位',
+    call: '撥打電話',
+    directions: '路線',
+    information: '餐廳資訊',
+    address: '地址',
+    hours: '營業時間',
+    noHours: '未提供，請洽詢店家。',
+    phone: '電話',
+    callNumber: '撥打 {{number}}',
+    linkFailed: '這支手機沒有可以開啟的 App',
+};

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import {colors, layout, radius, spacing} from '../../styles/theme';
+import {Icon, type IconName} from '../Icon';
+import {Text} from '../Text';
+
+export interface Action {
+    icon: IconName;
+    title: string;
+    onPress: () => void;
+}
+
+/** Buttons that share a line, and wrap when the text is large. */
+export function ActionBar({actions}: {actions: Action[]}): ReactElement {
+    return (
+        <View style={[layout.wrap, styles.bar]}>
+            {actions.map(({icon, title, onPress}) => (
+                <Pressable
+                    key={icon}
+                    role="button"
+                    onPress={() => onPress()}
+                    style={({pressed}) => [styles.action, layout.centered, pressed && layout.dimmed]}>
+                    <Icon name={icon} size={16} color={colors.primary} />
+                    <Text variant="subtitle" color="primary" bold>
+                        {title}
+                    </Text>
+                </Pressable>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {paddingHorizontal: spacing.m, paddingBottom: spacing.m},
+    action: {
+        flexGrow: 1,
+        minWidth: '30%',
+        gap: 2,
+        padding: spacing.s,
+        borderRadius: radius.box,
+        backgroundColor: colors.primaryTint,
+    },
+});

@@ -1,0 +1,82 @@
+import {
+    type Category,
+    categoryLabels,
+    type Language,
+    placeName,
+    type RestaurantView,
+} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {kindLooks} from '../../styles/kinds';
+import {layout, spacing} from '../../styles/theme';
+import {counted} from '../../utils/listingWords';
+import {Chip} from '../Chip';
+import {Icon} from '../Icon';
+import {Stars} from '../Stars';
+import {Text} from '../Text';
+import {PhotoCarousel} from './PhotoCarousel';
+
+interface Props {
+    restaurant: RestaurantView;
+    language: Language;
+    /** The restaurant is demo data. */
+    fictional: boolean;
+    onKind: (kind: Category) => void;
+}
+
+export function RestaurantHeader({restaurant, language, fictional, onKind}: Props): ReactElement {
+    const {t} = useTranslation();
+    const {category, photoUrls, ratingAvg} = restaurant;
+    const look = kindLooks[category];
+    return (
+        <>
+            {photoUrls.length > 0 ? (
+                <PhotoCarousel urls={photoUrls} />
+            ) : (
+                <View style={[styles.noPhoto, layout.centered, {backgroundColor: look.tint}]}>
+                    <Icon name={look.icon} size={44} color={look.color} />
+                </View>
+            )}
+            <View style={styles.texts}>
+                <Text variant="heading">{restaurant.name}</Text>
+                <View style={[layout.wrap, styles.facts]}>
+                    {ratingAvg !== null && (
+                        <>
+                            <Text bold testID="detail-average">
+                                {ratingAvg.toFixed(1)}
+                            </Text>
+                            <Stars value={ratingAvg} />
+                        </>
+                    )}
+                    <Text variant="subtitle">
+                        {ratingAvg === null
+                            ? t('common.noRatings')
+                            : t('detail.reviewCount', counted(restaurant.ratingCount))}
+                    </Text>
+                </View>
+                <Text variant="subtitle">{placeName(language, restaurant.city, restaurant.district)}</Text>
+                <View style={[layout.wrap, styles.facts]}>
+                    {[...new Set([category, ...restaurant.extraCategories])].map(kind => (
+                        <Chip
+                            key={kind}
+                            role="button"
+                            icon={kindLooks[kind].icon}
+                            title={categoryLabels[kind][language]}
+                            label={t('detail.kindLabel', {kind: categoryLabels[kind][language]})}
+                            onPress={() => onKind(kind)}
+                        />
+                    ))}
+                </View>
+                {fictional && <Text variant="caption">{t('detail.demo')}</Text>}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    noPhoto: {height: 120},
+    texts: {gap: spacing.xs, paddingHorizontal: spacing.m, paddingTop: 12, paddingBottom: spacing.s},
+    facts: {rowGap: 0},
+});

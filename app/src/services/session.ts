@@ -7,6 +7,7 @@ import {callApi} from '../utils/api/client';
 import {signInRefusals} from '../utils/api/events';
 import {dropTokens, keepTokens, resumeTokens} from '../utils/api/tokens';
 import {memberStorage, readJson, writeJson} from '../utils/storage';
+import {settleDeletion, watchPendingDeletion} from './account/pendingDeletion';
 import {forgetMemberQueries, invalidate, queryClient} from './queries/client';
 import {keyOf} from './queries/keys';
 
@@ -25,7 +26,9 @@ function forgetMember(refused: boolean): void {
 
 /** Keeps the member in step with the server, whichever screen is open, and follows a refusal of the sign-in. */
 export function watchSession(): void {
-    signInRefusals.listen(() => forgetMember(true));
+    // After a deletion, the refusal is its proof and no reason to sign in again.
+    signInRefusals.listen(() => forgetMember(!settleDeletion('deleted')));
+    watchPendingDeletion();
 
     const observer = new QueryObserver(queryClient, {
         queryKey: keyOf(routes.me),

@@ -1,3 +1,35 @@
-export default function NameScreen(): null {
-    return null;
+import {routes} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {changeDisplayName} from '../../services/account/details';
+import {useMember} from '../../stores/session';
+
+export default function NameScreen(): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const member = useMember();
+    const form = useSubmitForm({
+        schema: routes.editMe.body,
+        defaults: {displayName: member?.displayName ?? ''},
+        onSubmit: values => changeDisplayName(values).then(navigator.close),
+    });
+    useDiscardGuard(form.dirty);
+
+    return (
+        <FormScreen form={form} submitLabel={t('common.save')}>
+            <TextRow
+                form={form}
+                name="displayName"
+                label={t('account.displayName')}
+                hint={t('account.name.lead')}
+                next="submit"
+                input={{autoFocus: true}}
+            />
+        </FormScreen>
+    );
 }

@@ -1,3 +1,47 @@
-export default function PasswordScreen(): null {
-    return null;
+import {routes, textLimits} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {changePassword} from '../../services/account/details';
+import {showNotice} from '../../utils/dialogs';
+
+export default function PasswordScreen(): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const form = useSubmitForm({
+        schema: routes.changePassword.body,
+        defaults: {currentPassword: '', password: ''},
+        onSubmit: async values => {
+            await changePassword(values);
+            await navigator.close();
+            void showNotice(t('account.changePassword.done'));
+        },
+    });
+    useDiscardGuard(form.dirty);
+
+    return (
+        <FormScreen form={form} submitLabel={t('common.save')}>
+            <TextRow
+                form={form}
+                name="currentPassword"
+                kind="password"
+                label={t('account.changePassword.current')}
+                placeholder={t('account.signIn.passwordHint')}
+                next="password"
+            />
+            <TextRow
+                form={form}
+                name="password"
+                kind="newPassword"
+                label={t('account.newPassword')}
+                placeholder={t('account.passwordHint', {min: textLimits.password.min})}
+                hint={t('account.changePassword.lead')}
+                next="submit"
+            />
+        </FormScreen>
+    );
 }

@@ -1,22 +1,25 @@
-import {type Language, type MemberView, routes, useRules} from '@restaurant-discount/contract';
+import {type Language, routes, useRules} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {Avatar} from '../../components/Avatar';
+import {CampaignProgress} from '../../components/account/CampaignProgress';
+import {MemberHeader} from '../../components/account/MemberHeader';
+import {Banner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
+import {SourceFrame} from '../../components/loading/LoadedScreen';
 import {Row} from '../../components/Row';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {type Choice, Segments} from '../../components/Segments';
-import {Text} from '../../components/Text';
 import {useNavigator} from '../../navigation/hooks';
 import {useRouteQuery} from '../../services/queries/hooks';
-import {chooseLanguage, signOut} from '../../services/session';
+import {chooseLanguage} from '../../services/session';
 import {useLanguage} from '../../stores/language';
 import {useMember} from '../../stores/session';
-import {layout, spacing} from '../../styles/theme';
-import {confirmDestructive} from '../../utils/dialogs';
+import {layout} from '../../styles/theme';
+import {About} from './Profile/About';
+import {Leaving} from './Profile/Leaving';
 
 /** Each language is named in itself, so that it can be found from the other. */
 const languageChoices: Choice<Language>[] = [
@@ -24,81 +27,68 @@ const languageChoices: Choice<Language>[] = [
     {value: 'en', label: 'English'},
 ];
 
-function MemberHeader({member}: {member: MemberView}): ReactElement {
-    return (
-        <View style={[styles.header, layout.divided]}>
-            <Avatar name={member.displayName} size={64} />
-            <View style={layout.fill}>
-                <Text variant="heading">{member.displayName}</Text>
-                <Text variant="subtitle">{member.email}</Text>
-            </View>
-        </View>
-    );
-}
-
 export default function ProfileScreen(): ReactElement {
     const {t} = useTranslation();
-    const navigator = useNavigator();
+    const {open, requireSignIn} = useNavigator();
     const member = useMember();
     const language = useLanguage();
-    const {reload} = useRouteQuery(routes.me);
-
-    async function askToSignOut(): Promise<void> {
-        const confirmed = await confirmDestructive({
-            title: t('account.profile.signOutQuestion'),
-            message: t('account.profile.signOutMessage'),
-            confirmLabel: t('account.profile.signOut'),
-        });
-        if (confirmed) {
-            await signOut();
-        }
-    }
+    const me = useRouteQuery(routes.me);
+    const charity = useRouteQuery(routes.campaign);
+    const operator = useRouteQuery(routes.operator);
 
     return (
-        <ScrollScreen onPull={reload}>
-            {member ? (
-                <>
-                    <MemberHeader member={member} />
-                    <Row
-                        icon="key"
-                        title={t('account.profile.keys')}
-                        value={t('common.keys', {count: member.keys})}
-                        onPress={() => navigator.open('Offers/Keys')}
+        <SourceFrame source={charity}>
+            <ScrollScreen onPull={() => Promise.all([me.reload(), charity.reload(), operator.reload()])}>
+                {operator.data?.demo && <Banner message={t('account.about.demo')} />}
+                {member ? (
+                    <>
+                        <MemberHeader member={member} onKeys={() => open('Offers/Keys')} />
+                        <Row
+                            icon="credit-card"
+                            title={t('account.card.title')}
+                            subtitle={t('account.profile.cardHint')}
+                            onPress={() => open('Account/Card')}
+                        />
+                        <Row icon="star" title={t('account.profile.myReviews')} onPress={() => open('Reviews/Mine')} />
+                    </>
+                ) : (
+                    <EmptyState
+                        icon="user-circle"
+                        title={t('account.profile.guestTitle')}
+                        message={t('account.profile.guestMessage', {keys: useRules.startingKeys})}
+                        action={{label: t('account.profile.guestAction'), onPress: requireSignIn}}
                     />
-                </>
-            ) : (
-                <EmptyState
-                    icon="user-circle"
-                    title={t('account.profile.guestTitle')}
-                    message={t('account.profile.guestMessage', {keys: useRules.startingKeys})}
-                    action={{label: t('account.profile.guestAction'), onPress: navigator.requireSignIn}}
-                />
-            )}
-            <SectionHeader title={t('account.profile.language')} />
-            <View style={layout.block}>
-                <Segments
-                    label={t('account.profile.language')}
-                    choices={languageChoices}
-                    value={language}
-                    onChange={chooseLanguage}
-                />
-            </View>
-            {member && (
-                <>
-                    <SectionHeader />
-                    <Row danger icon="sign-out-alt" title={t('account.profile.signOut')} onPress={askToSignOut} />
-                </>
-            )}
-        </ScrollScreen>
+                )}
+                {charity.data && (
+                    <>
+                        <SectionHeader title={t('account.campaign.title')} />
+                        <CampaignProgress campaign={charity.data.campaign} />
+                    </>
+                )}
+                <SectionHeader title={t('account.profile.language')} />
+                <View style={layout.block}>
+                    <Segments
+                        label={t('account.profile.language')}
+                        choices={languageChoices}
+                        value={language}
+                        onChange={chooseLanguage}
+                    />
+                </View>
+                {member && (
+                    <>
+                        <SectionHeader title={t('account.profile.account')} />
+                        <Row icon="user-edit" title={t('account.displayName')} onPress={() => open('Account/Name')} />
+                        <Row
+                            icon="lock"
+                            title={t('account.changePassword.title')}
+                            onPress={() => open('Account/Password')}
+                        />
+                        <Row icon="ban" title={t('account.profile.blocked')} onPress={() => open('Reviews/Blocked')} />
+                    </>
+                )}
+                <About operator={operator.data} />
+                {member && <Leaving />}
+            </ScrollScreen>
+        </SourceFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    header: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.m,
-        paddingHorizontal: spacing.m,
-        paddingVertical: spacing.l,
-    },
-});

@@ -1,3 +1,56 @@
-export default function ResetScreen(): null {
-    return null;
+import {resetCodeLength, routes, textLimits} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FormHeading} from '../../components/form/FormHeading';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import type {PropsOf} from '../../navigation/definitions';
+import {useDiscardGuard} from '../../navigation/hooks';
+import {resetPassword} from '../../services/account/details';
+import {useRouteQuery} from '../../services/queries/hooks';
+import {ContactRow} from './Profile/ContactRow';
+
+export default function ResetScreen({email = ''}: PropsOf<'Account/Reset'>): ReactElement {
+    const {t} = useTranslation();
+    const contact = useRouteQuery(routes.operator).data?.contact;
+    const form = useSubmitForm({
+        schema: routes.resetPassword.body,
+        defaults: {email, code: '', password: ''},
+        refusalFields: {bad_reset_code: 'code'},
+        onSubmit: resetPassword,
+    });
+    useDiscardGuard(form.dirty);
+
+    return (
+        <FormScreen form={form} submitLabel={t('account.reset.submit')}>
+            <FormHeading icon="unlock-alt" title={t('account.reset.heading')} lead={t('account.reset.lead')} />
+            {contact ? <ContactRow contact={contact} /> : null}
+            <TextRow
+                form={form}
+                name="email"
+                kind="email"
+                label={t('account.email')}
+                placeholder={t('account.emailExample')}
+                next="code"
+            />
+            <TextRow
+                form={form}
+                name="code"
+                kind="code"
+                label={t('account.reset.code')}
+                placeholder={t('account.reset.codeHint', {length: resetCodeLength})}
+                next="password"
+            />
+            <TextRow
+                form={form}
+                name="password"
+                kind="newPassword"
+                label={t('account.newPassword')}
+                placeholder={t('account.passwordHint', {min: textLimits.password.min})}
+                next="submit"
+            />
+        </FormScreen>
+    );
 }

@@ -1,3 +1,4 @@
+import {spawnSync} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {createServer} from 'node:net';
@@ -8,6 +9,7 @@ import pg from 'pg';
 
 import {postgresEngine} from '../src/utils/database/engines';
 import {isOutage} from '../src/utils/database/failures';
+import {builtCli, runCommand} from './support/spawn';
 
 /** A message of PostgreSQL's wire protocol. */
 function message(type, body) {
@@ -39,3 +41,22 @@ it("takes a stopped database's missing Unix socket for an outage, but not any mi
     expect([error.code, isOutage(error)]).toEqual(['ENOENT', true]);
     expect(isOutage({code: 'ENOENT', syscall: 'open'})).toBe(false);
 });
+
+it('exits when the embedded database cannot write its log, and recovers at the next start', async () => {
+    const folder = mkdtempSync(path.join(tmpdir(), 'restaurant-discount-'));
+    const createAdmin = email => ['create-admin', '--email', email, '--data', folder];
+    await runCommand(createAdmin('first@example.com'));
+
+    // The log is already longer than this limit on a file's size, so that no more of it can be written.
+    const limited = ['-c', 'ulimit -f 2048 && exec "$@"', 'sh', process.execPath, builtCli()];
+    const failed = spawnSync('sh', [...limited, ...createAdmin('second@example.com')], {
+        env: {PATH: process.env.PATH},
+        encoding: 'utf8',
+        timeout: 120_000,
+    });
+    const kept = await runCommand(createAdmin('first@example.com'));
+    rmSync(folder, {recursive: true});
+
+    expect(failed).toMatchObject({status: 1, stderr: expect.stringContaining('The embedded database has stopped')});
+    expect(kept.output).toContain('already has an account');
+}, 300_000);

@@ -1,0 +1,51 @@
+import {numberLimits, routes} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {addBatch} from '../../services/admin/cards';
+import {formatNumber} from '../../utils/formats';
+
+export default function BatchFormScreen(): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const form = useSubmitForm({
+        schema: routes.createCards.body,
+        defaults: {batch: '', count: undefined, keys: undefined},
+        refusalFields: {batch_taken: 'batch'},
+        onSubmit: async values => (await addBatch(values)) && navigator.close(),
+    });
+    useDiscardGuard(form.dirty);
+    const upTo = ({max}: {max: number}): string => t('admin.batchForm.upTo', {max: formatNumber(max)});
+
+    return (
+        <FormScreen form={form} submitLabel={t('admin.batchForm.submit')}>
+            <TextRow
+                form={form}
+                name="batch"
+                label={t('admin.batchForm.name')}
+                placeholder={t('admin.batchForm.nameExample')}
+                next="count"
+            />
+            <TextRow
+                form={form}
+                name="count"
+                kind="whole"
+                label={t('admin.batchForm.count')}
+                placeholder={upTo(numberLimits.cardCount)}
+                next="keys"
+            />
+            <TextRow
+                form={form}
+                name="keys"
+                kind="whole"
+                label={t('admin.batchForm.keys')}
+                placeholder={upTo(numberLimits.cardKeys)}
+                hint={t('admin.batchForm.hint')}
+            />
+        </FormScreen>
+    );
+}

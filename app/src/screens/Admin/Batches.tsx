@@ -1,0 +1,66 @@
+import {type BatchView, routes} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {LoadedList} from '../../components/loading/LoadedList';
+import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
+import {useNavigator} from '../../navigation/hooks';
+import {downloadSheet} from '../../services/admin/cards';
+import {usePagedRoute} from '../../services/queries/hooks';
+import {formatDay, formatNumber} from '../../utils/formats';
+import {counted} from '../../utils/listingWords';
+import {useAct, useAddAction} from './hooks';
+
+function BatchRow({batch}: {batch: BatchView}): ReactElement {
+    const {t} = useTranslation();
+    const download = useAct(() => downloadSheet(batch.id));
+    const keys = t('common.keys', {count: batch.keys});
+    return (
+        <Row
+            title={batch.batch}
+            subtitle={t('admin.batches.size', {...counted(batch.count), keys})}
+            right={
+                <Button
+                    compact
+                    kind="outline"
+                    icon="download"
+                    title="CSV"
+                    label={t('admin.batches.download', {name: batch.batch})}
+                    busy={download.busy}
+                    onPress={download.run}
+                />
+            }>
+            <Text variant="subtitle">
+                {t('admin.batches.activated', {
+                    total: formatNumber(batch.redeemedCount),
+                    day: formatDay(batch.createdAt),
+                })}
+            </Text>
+        </Row>
+    );
+}
+
+export default function BatchesScreen(): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const batches = usePagedRoute(routes.cardBatches);
+    const add = useAddAction(t('admin.batches.add'), () => navigator.open('Admin/BatchForm'));
+    return (
+        <LoadedList
+            source={batches}
+            keyExtractor={({id}) => id}
+            empty={
+                <EmptyState
+                    icon="id-card"
+                    title={t('admin.batches.empty')}
+                    message={t('admin.batches.emptyHelp')}
+                    action={add}
+                />
+            }
+            renderItem={({item}) => <BatchRow batch={item} />}
+        />
+    );
+}

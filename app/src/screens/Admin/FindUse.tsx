@@ -1,0 +1,51 @@
+import {checkInput, routes, useRules, type UseView} from '@restaurant-discount/contract';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ListSearch} from '../../components/admin/ListSearch';
+import {Badge} from '../../components/Badge';
+import {EmptyState} from '../../components/EmptyState';
+import {LoadedList} from '../../components/loading/LoadedList';
+import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
+import {usePagedRoute} from '../../services/queries/hooks';
+import {formatDayAndTime} from '../../utils/formats';
+
+function FoundUse({found}: {found: UseView}): ReactElement {
+    const {t} = useTranslation();
+    const time = formatDayAndTime(found.usedAt ?? found.useStartedAt ?? found.unlockedAt);
+    return (
+        <Row title={found.title} subtitle={found.restaurantName}>
+            <Text variant="subtitle">{found.restaurantAddress}</Text>
+            <Text variant="subtitle">{t('admin.findUse.member', {name: found.displayName})}</Text>
+            <Badge
+                tone={found.usedAt ? 'success' : 'warning'}
+                title={t(found.usedAt ? 'admin.findUse.used' : 'admin.findUse.waiting', {time})}
+            />
+        </Row>
+    );
+}
+
+export default function FindUseScreen(): ReactElement {
+    const {t} = useTranslation();
+    const [typed, setTyped] = useState('');
+    const checked = checkInput(routes.findUses.query, {code: typed});
+    const code = checked.fields ? '' : checked.value.code;
+    const uses = usePagedRoute(routes.findUses, {query: {code}, enabled: code !== ''});
+
+    return (
+        <LoadedList
+            source={code ? uses : {...uses, data: []}}
+            keyExtractor={({id}) => id}
+            above={<ListSearch placeholder={t('admin.findUse.code')} onChange={setTyped} />}
+            empty={
+                <EmptyState
+                    icon="receipt"
+                    title={code ? t('admin.findUse.none', {code}) : t('admin.findUse.prompt')}
+                    message={t('admin.findUse.help', {length: useRules.codeLength})}
+                />
+            }
+            renderItem={({item}) => <FoundUse found={item} />}
+        />
+    );
+}

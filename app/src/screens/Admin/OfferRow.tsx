@@ -1,0 +1,43 @@
+import type {AdminOfferView} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Badge} from '../../components/Badge';
+import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
+import {useNavigator} from '../../navigation/hooks';
+import {standingOf} from '../../services/admin/offers';
+import {offerIcons} from '../../styles/kinds';
+import {formatDay, formatNumber} from '../../utils/formats';
+
+const tones = {
+    available: 'success',
+    upcoming: 'primary',
+    sold_out: 'warning',
+    withdrawn: 'danger',
+    ended: 'neutral',
+    unavailable: 'neutral',
+} as const;
+
+export function OfferRow({offer}: {offer: AdminOfferView}): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const standing = standingOf(offer);
+    const figures = [
+        t('common.keys', {count: offer.keyCost}),
+        offer.stockRemaining === null
+            ? t('admin.offer.noLimit')
+            : t('admin.offer.left', {total: formatNumber(offer.stockRemaining)}),
+        t('admin.offer.held', {total: formatNumber(offer.heldCount)}),
+    ];
+    return (
+        <Row
+            icon={offerIcons[offer.kind]}
+            title={offer.title}
+            subtitle={`${formatDay(offer.validFrom)} – ${formatDay(offer.validTo)}`}
+            onPress={() => navigator.open('Admin/OfferForm', {restaurantId: offer.restaurantId, offer})}>
+            <Text variant="subtitle">{figures.join(' · ')}</Text>
+            <Badge tone={tones[standing]} title={t(`admin.offer.standings.${standing}`)} />
+        </Row>
+    );
+}

@@ -1,0 +1,78 @@
+import {printCode, routes} from '@restaurant-discount/contract';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FormHeading} from '../../components/form/FormHeading';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {Text} from '../../components/Text';
+import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {type IssuedCode, issueResetCode} from '../../services/admin/resetCodes';
+import {layout} from '../../styles/theme';
+import {formatDayAndTime} from '../../utils/formats';
+
+function Issued({code, displayName, expiresAt}: IssuedCode): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    return (
+        <ScrollScreen>
+            <FormHeading
+                icon="unlock-alt"
+                title={t('admin.resetCode.issued', {name: displayName})}
+                lead={t('admin.resetCode.handOver')}
+            />
+            <View style={layout.block}>
+                <Text variant="figure" centered selectable style={styles.code}>
+                    {printCode(code)}
+                </Text>
+                <Text variant="subtitle" centered>
+                    {t('admin.resetCode.expiry', {time: formatDayAndTime(expiresAt)})}
+                </Text>
+                <Button title={t('common.done')} onPress={navigator.close} />
+            </View>
+        </ScrollScreen>
+    );
+}
+
+export default function ResetCodeScreen(): ReactElement {
+    const {t} = useTranslation();
+    const [issued, setIssued] = useState<IssuedCode | null>();
+    const form = useSubmitForm({
+        schema: routes.issueResetCode.body,
+        defaults: {email: ''},
+        onSubmit: async ({email}) => {
+            setIssued(undefined);
+            setIssued(await issueResetCode(email));
+        },
+    });
+    useDiscardGuard(form.dirty && !issued);
+
+    return issued ? (
+        <Issued {...issued} />
+    ) : (
+        <FormScreen form={form} submitLabel={t('admin.resetCode.submit')}>
+            <FormHeading icon="unlock-alt" title={t('admin.resetCode.heading')} lead={t('admin.resetCode.lead')} />
+            <TextRow
+                form={form}
+                name="email"
+                kind="email"
+                label={t('account.email')}
+                placeholder={t('account.emailExample')}
+                next="submit"
+                input={notTheAdminsOwn}
+            />
+            {issued === null && <Banner tone="danger" message={t('admin.resetCode.noMember')} />}
+        </FormScreen>
+    );
+}
+
+/** Autofill would offer the admin's own address. */
+const notTheAdminsOwn = {autoComplete: 'off', textContentType: 'none'} as const;
+
+/** Nine wide letters must fit one line of the smallest phone. */
+const styles = StyleSheet.create({code: {fontSize: 32}});

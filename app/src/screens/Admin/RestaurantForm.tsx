@@ -1,0 +1,116 @@
+import {categories, categoryLabels, listLimits} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../components/Banner';
+import {ChoiceRow} from '../../components/form/ChoiceRow';
+import {FormScreen} from '../../components/form/FormScreen';
+import {PhotoRow} from '../../components/form/PhotoRow';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {SectionHeader} from '../../components/SectionHeader';
+import type {PropsOf} from '../../navigation/definitions';
+import {useDiscardGuard, useNavigator, useTitle} from '../../navigation/hooks';
+import {addRestaurant, editRestaurant, restaurantForm, restaurantValues} from '../../services/admin/restaurants';
+import {usePhotoUploads} from '../../services/photos/uploads';
+import {useLanguage} from '../../stores/language';
+
+export default function RestaurantFormScreen({restaurant}: PropsOf<'Admin/RestaurantForm'>): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const language = useLanguage();
+    const form = useSubmitForm({
+        schema: restaurantForm,
+        defaults: restaurantValues(restaurant),
+        onSubmit: async values => {
+            const saved = await (restaurant ? editRestaurant(restaurant, values) : addRestaurant(values));
+            if (saved) {
+                await (restaurant
+                    ? navigator.close()
+                    : navigator.replace('Admin/Restaurant', {restaurantId: saved.id}));
+            }
+        },
+    });
+    const uploads = usePhotoUploads({
+        initial: (restaurant?.photoUrls ?? []).map(url => ({url})),
+        max: listLimits.restaurantPhotos,
+        onChange: urls => form.fields.setValue('photoUrls', urls, {shouldDirty: true}),
+    });
+    useDiscardGuard(form.dirty || uploads.unsent);
+    useTitle(restaurant && t('admin.restaurantForm.editTitle'));
+    const mainKind = useWatch({control: form.fields.control, name: 'category'});
+    const kinds = categories.map(value => ({value, label: categoryLabels[value][language]}));
+    const hasPin = restaurant?.hasPin ?? false;
+    const optional = {form, nullable: true, placeholder: t('admin.optional')};
+    const coordinate = {form, kind: 'decimal', nullable: true, placeholder: t('admin.place.fromAddress')} as const;
+
+    return (
+        <FormScreen form={form} submitLabel={t('common.save')} submitDisabled={uploads.unsent}>
+            <TextRow
+                form={form}
+                name="name"
+                label={t('admin.restaurantForm.name')}
+                placeholder={t('admin.restaurantForm.nameExample')}
+            />
+            <ChoiceRow form={form} name="category" label={t('admin.restaurantForm.kind')} choices={kinds} />
+            <ChoiceRow
+                several
+                form={form}
+                name="extraCategories"
+                label={t('admin.restaurantForm.extraKinds')}
+                choices={kinds.filter(({value}) => value !== mainKind)}
+            />
+            <TextRow
+                form={form}
+                name="pin"
+                kind="digits"
+                nullable
+                label={t('admin.restaurantForm.pin')}
+                placeholder={t(hasPin ? 'admin.restaurantForm.pinKept' : 'admin.restaurantForm.pinExample')}
+                hint={t(hasPin ? 'admin.restaurantForm.pinSetHint' : 'admin.restaurantForm.pinUnsetHint')}
+            />
+
+            <SectionHeader title={t('admin.place.title')} />
+            {restaurant && (
+                <Banner
+                    tone={restaurant.approximate ? 'warning' : 'info'}
+                    message={t(`admin.place.sources.${restaurant.pinSource}`)}
+                />
+            )}
+            <TextRow
+                form={form}
+                name="address"
+                label={t('admin.place.address')}
+                placeholder={t('admin.place.addressExample')}
+                input={{multiline: true}}
+            />
+            <TextRow {...coordinate} name="lat" label={t('admin.place.lat')} next="lng" />
+            <TextRow {...coordinate} name="lng" label={t('admin.place.lng')} hint={t('admin.place.hint')} />
+
+            <SectionHeader title={t('admin.restaurantForm.forDiners')} />
+            <TextRow
+                {...optional}
+                name="phone"
+                kind="phone"
+                label={t('admin.restaurantForm.phone')}
+                next="bookingUrl"
+            />
+            <TextRow
+                {...optional}
+                name="bookingUrl"
+                kind="link"
+                label={t('admin.restaurantForm.booking')}
+                next="hours"
+            />
+            <TextRow
+                {...optional}
+                name="hours"
+                kind="multiline"
+                nullable={false}
+                label={t('admin.restaurantForm.hours')}
+            />
+            <PhotoRow form={form} name="photoUrls" label={t('admin.restaurantForm.photos')} uploads={uploads} />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,8 @@
+import {taipeiDay} from '@restaurant-discount/contract';
+
+import {serverNow} from '../../utils/serverClock';
+
+/** The day in Taipei, by the server's clock. */
+export function today(): string {
+    return taipeiDay(serverNow());
+}

@@ -1,0 +1,9 @@
+import {confirmDestructive} from '../../utils/dialogs';
+import {i18n} from '../../utils/i18n';
+import {counted} from '../../utils/listingWords';
+
+/** Asks before an act that voids what members hold. `held` must have been read from the server just now. */
+export function confirmVoiding(title: string, confirmLabel: string, held: number): Promise<boolean> {
+    const message = held > 0 ? i18n.t('admin.voiding.some', counted(held)) : i18n.t('admin.voiding.none');
+    return confirmDestructive({title, message, confirmLabel});
+}

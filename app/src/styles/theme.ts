@@ -39,6 +39,8 @@ export const typography = StyleSheet.create({
     heading: {fontSize: 24, fontWeight: '700'},
     title: {fontSize: 17, fontWeight: '600'},
     body: {fontSize: 16, lineHeight: 23},
+    /** A long text. Chinese needs the open lines. */
+    reading: {fontSize: 17, lineHeight: 29},
     subtitle: {fontSize: 14, lineHeight: 20, color: colors.muted},
     caption: {fontSize: 12, lineHeight: 17, color: colors.muted},
 });

@@ -11,21 +11,33 @@ interface Props {
     /** `beside` for a field, `end` for a small control such as a switch, `below` for one that needs the width. */
     place?: 'beside' | 'end' | 'below';
     focused?: boolean;
+    /** At the end of the label's line, such as a count. There the keyboard never covers it. */
+    aside?: ReactNode;
     children: ReactNode;
 }
 
 /** The label on the left, the control on the right and the error underneath. With large text they stack. */
-export function FieldRow({label, error, hint, place = 'beside', focused, children}: Props): ReactElement {
+export function FieldRow({label, error, hint, place = 'beside', focused, aside, children}: Props): ReactElement {
     const {fontScale} = useWindowDimensions();
     const stacked = place === 'below' || (place === 'beside' && fontScale > 1.3);
     const labelStyle = place === 'end' ? layout.fill : styles.label;
     const note = error ?? hint;
+    const title = (
+        <Text color={error ? 'danger' : focused ? 'primary' : 'text'} style={!stacked && labelStyle}>
+            {label}
+        </Text>
+    );
     return (
         <View style={[styles.row, layout.divided]}>
             <View style={stacked ? styles.stacked : [layout.line, styles.line]}>
-                <Text color={error ? 'danger' : focused ? 'primary' : 'text'} style={!stacked && labelStyle}>
-                    {label}
-                </Text>
+                {aside ? (
+                    <View style={[layout.wrap, styles.ends]}>
+                        {title}
+                        {aside}
+                    </View>
+                ) : (
+                    title
+                )}
                 <View style={!stacked && place === 'beside' && layout.fill}>{children}</View>
             </View>
             {note ? (
@@ -45,6 +57,7 @@ const styles = StyleSheet.create({
     row: {paddingHorizontal: spacing.m},
     line: {minHeight: 52, paddingVertical: spacing.xs},
     stacked: {paddingTop: 14, paddingBottom: spacing.s, gap: spacing.xs},
+    ends: {justifyContent: 'space-between'},
     label: {width: 104},
     note: {paddingBottom: 10},
 });

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import type {FieldValues, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
@@ -34,6 +34,7 @@ interface Props<Input extends FieldValues, Output> extends FieldProps<Input, Out
     /** The field that the return key moves to, or `submit`. */
     next?: NoInfer<Path<Input>> | 'submit';
     input?: TextInputProps;
+    aside?: ReactNode;
 }
 
 function valueOf(text: string, isNumber: boolean, nullable: boolean): string | number | null {
@@ -61,6 +62,7 @@ export function TextRow<Input extends FieldValues, Output>(props: Props<Input, O
             error={error}
             hint={props.hint}
             focused={focused}
+            aside={props.aside}
             place={kind === 'multiline' ? 'below' : 'beside'}>
             <View style={layout.line}>
                 <TextInput

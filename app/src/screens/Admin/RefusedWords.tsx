@@ -1,3 +1,76 @@
-export default function QueueScreen(): null {
-    return null;
+import {checkInput, routes} from '@restaurant-discount/contract';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import * as v from 'valibot';
+
+import {Banner} from '../../components/Banner';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {Pending} from '../../components/loading/LoadedScreen';
+import {SkeletonRows} from '../../components/loading/SkeletonRows';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {Text} from '../../components/Text';
+import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {useRouteQuery} from '../../services/queries/hooks';
+import {editRefusedWords} from '../../services/reviews/moderation';
+import {layout} from '../../styles/theme';
+import {formatNumber} from '../../utils/formats';
+
+const wordList = routes.setRefusedWords.body;
+
+function linesOf(text: string): string[] {
+    return [...new Set(text.split('\n').map(line => line.trim()))].filter(Boolean);
+}
+
+const schema = v.object({words: v.pipe(v.string(), v.transform(linesOf), wordList.entries.words)});
+
+function WordsForm({saved}: {saved: string[]}): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const {height} = useWindowDimensions();
+    const [shown] = useState(saved);
+    const form = useSubmitForm({
+        schema,
+        defaults: {words: shown.join('\n')},
+        onSubmit: ({words}) => editRefusedWords(shown, words).then(navigator.close),
+    });
+    useDiscardGuard(form.dirty);
+    const lines = linesOf(form.fields.watch('words'));
+    const badLine =
+        form.fields.formState.errors.words && lines.find(word => checkInput(wordList, {words: [word]}).fields);
+
+    return (
+        <FormScreen form={form} submitLabel={t('common.save')}>
+            <View style={[layout.block, layout.divided]}>
+                <Text variant="subtitle">{t('reviews.words.lead')}</Text>
+            </View>
+            <TextRow
+                form={form}
+                name="words"
+                kind="multiline"
+                label={t('reviews.words.label')}
+                placeholder={t('reviews.words.placeholder')}
+                aside={
+                    <Text variant="subtitle">
+                        {t('reviews.words.count', {count: lines.length, number: formatNumber(lines.length)})}
+                    </Text>
+                }
+                input={{autoCapitalize: 'none', autoCorrect: false, style: {height: height * 0.3}}}
+            />
+            {badLine ? <Banner tone="warning" message={t('reviews.words.check', {word: badLine})} /> : null}
+        </FormScreen>
+    );
+}
+
+export default function RefusedWordsScreen(): ReactElement {
+    const list = useRouteQuery(routes.refusedWords);
+    return list.data ? (
+        <WordsForm saved={list.data.words} />
+    ) : (
+        <ScrollScreen>
+            <Pending source={list} skeleton={<SkeletonRows picture={0} />} />
+        </ScrollScreen>
+    );
 }

@@ -1,3 +1,54 @@
-export default function BlockedScreen(): null {
-    return null;
+import {type BlockView, routes} from '@restaurant-discount/contract';
+import {useMutation} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {LoadedList} from '../../components/loading/LoadedList';
+import {Row} from '../../components/Row';
+import {usePagedRoute} from '../../services/queries/hooks';
+import {unblockAuthor} from '../../services/reviews/safety';
+import {showFailure} from '../../utils/dialogs';
+import {formatDay} from '../../utils/formats';
+
+function BlockedAuthor({memberId, displayName: name, createdAt}: BlockView): ReactElement {
+    const {t} = useTranslation();
+    const unblock = useMutation({mutationFn: unblockAuthor, onError: showFailure});
+    return (
+        <Row
+            left={<Avatar name={name} />}
+            title={name}
+            subtitle={t('reviews.blocked.since', {day: formatDay(createdAt)})}
+            right={
+                <Button
+                    compact
+                    kind="outline"
+                    title={t('reviews.blocked.unblock')}
+                    label={t('reviews.blocked.unblockName', {name})}
+                    busy={unblock.isPending && unblock.variables === memberId}
+                    onPress={() => unblock.mutate(memberId)}
+                />
+            }
+        />
+    );
+}
+
+export default function BlockedScreen(): ReactElement {
+    const {t} = useTranslation();
+    return (
+        <LoadedList
+            source={usePagedRoute(routes.myBlocks)}
+            keyExtractor={block => block.memberId}
+            renderItem={({item}) => <BlockedAuthor {...item} />}
+            empty={
+                <EmptyState
+                    icon="user-slash"
+                    title={t('reviews.blocked.none')}
+                    message={t('reviews.blocked.noneHelp')}
+                />
+            }
+        />
+    );
 }

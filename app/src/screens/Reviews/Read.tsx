@@ -1,3 +1,94 @@
-export default function ReadScreen(): null {
-    return null;
+import {type PlacedReview, routes} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {EmptyState} from '../../components/EmptyState';
+import {LoadedScreen} from '../../components/loading/LoadedScreen';
+import {SkeletonRows} from '../../components/loading/SkeletonRows';
+import {PhotoCarousel} from '../../components/PhotoCarousel';
+import {Byline} from '../../components/reviews/Byline';
+import {Row} from '../../components/Row';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Text} from '../../components/Text';
+import type {PropsOf} from '../../navigation/definitions';
+import {useNavigator, useTitle} from '../../navigation/hooks';
+import {useRouteQuery} from '../../services/queries/hooks';
+import {useMember} from '../../stores/session';
+import {layout, spacing} from '../../styles/theme';
+import {isRefusal} from '../../utils/failures';
+import {paragraphsOf} from '../../utils/reviewWords';
+import {offerReportOrBlock} from './actions';
+import {OwnControls} from './ListedReview';
+
+function Article({review}: {review: PlacedReview}): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const isOwn = useMember()?.id === review.memberId;
+    const {photoUrls: urls, hidden: restricted, restaurantId, restaurantName: name} = review;
+    async function showMore(): Promise<void> {
+        if (await offerReportOrBlock(review)) {
+            await navigator.close();
+        }
+    }
+    return (
+        <>
+            {urls.length > 0 && (
+                <PhotoCarousel
+                    urls={urls}
+                    restricted={restricted}
+                    style={styles.photos}
+                    onPress={index => navigator.open('Photos/Gallery', {urls, index, restricted})}
+                />
+            )}
+            <View style={[layout.block, layout.divided]}>
+                <Text variant="heading">{name}</Text>
+                <Byline review={review} onMore={isOwn ? undefined : showMore} />
+                {isOwn && <OwnControls review={review} onDeleted={navigator.close} />}
+            </View>
+            <View style={styles.text}>
+                {paragraphsOf(review.text).map((paragraph, index) => (
+                    <Text key={index} variant="reading" selectable>
+                        {paragraph}
+                    </Text>
+                ))}
+            </View>
+            <SectionHeader />
+            <Row
+                icon="utensils"
+                title={t('reviews.read.visit')}
+                onPress={() => navigator.open('Restaurants/Detail', {restaurantId, name})}
+            />
+        </>
+    );
 }
+
+export default function ReadReviewScreen({reviewId}: PropsOf<'Reviews/Read'>): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const review = useRouteQuery(routes.review, {params: {id: reviewId}});
+    useTitle(review.data?.isFoodNote ? t('reviews.foodNote') : undefined);
+    if (isRefusal(review.failure, 'not_found')) {
+        return (
+            <ScrollScreen>
+                <EmptyState
+                    icon="comment-slash"
+                    title={t('reviews.read.gone')}
+                    message={t('reviews.read.goneHelp')}
+                    action={{label: t('common.back'), onPress: navigator.close}}
+                />
+            </ScrollScreen>
+        );
+    }
+    return (
+        <LoadedScreen source={review} skeleton={<SkeletonRows hero={240} picture={0} count={4} />}>
+            {data => <Article review={data} />}
+        </LoadedScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    photos: {aspectRatio: 4 / 3},
+    text: {gap: 18, paddingHorizontal: spacing.m, paddingVertical: spacing.l},
+});

@@ -1,3 +1,50 @@
-export default function ReportScreen(): null {
-    return null;
+import {reportReasons, routes, textLimits} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ChoiceRow} from '../../components/form/ChoiceRow';
+import {FormHeading} from '../../components/form/FormHeading';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextRow} from '../../components/form/TextRow';
+import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {CharacterCount} from '../../components/reviews/CharacterCount';
+import type {PropsOf} from '../../navigation/definitions';
+import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {reportReview} from '../../services/reviews/safety';
+import {showNotice} from '../../utils/dialogs';
+
+export default function ReportScreen({reviewId}: PropsOf<'Reviews/Report'>): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const form = useSubmitForm({
+        schema: routes.reportReview.body,
+        defaults: {reason: undefined, note: ''},
+        onSubmit: async report => {
+            await reportReview(reviewId, report);
+            await navigator.close();
+            await showNotice(t('reviews.report.sent'), t('reviews.report.sentHelp'));
+        },
+    });
+    const note = form.fields.watch('note') ?? '';
+    useDiscardGuard(note.trim() !== '');
+
+    return (
+        <FormScreen form={form} submitLabel={t('reviews.report.send')}>
+            <FormHeading icon="flag" title={t('reviews.report.heading')} lead={t('reviews.report.lead')} />
+            <ChoiceRow
+                form={form}
+                name="reason"
+                label={t('reviews.report.reason')}
+                choices={reportReasons.map(value => ({value, label: t(`reviews.report.reasons.${value}`)}))}
+            />
+            <TextRow
+                form={form}
+                name="note"
+                kind="multiline"
+                label={t('reviews.report.note')}
+                placeholder={t('reviews.report.notePlaceholder')}
+                aside={<CharacterCount text={note} bounds={textLimits.reportNote} />}
+            />
+        </FormScreen>
+    );
 }

@@ -1,10 +1,91 @@
-import type {RestaurantDetail} from '@restaurant-discount/contract';
+import type {PlacedReview, RestaurantDetail, ReviewView} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {FoodNoteStrip} from '../../components/reviews/FoodNoteStrip';
+import {RatingSummary} from '../../components/reviews/RatingSummary';
+import {Row} from '../../components/Row';
 import {SectionHeader} from '../../components/SectionHeader';
+import {useNavigator} from '../../navigation/hooks';
+import {colors, layout} from '../../styles/theme';
+import {formatNumber} from '../../utils/formats';
+import {startReading, startWriting} from './actions';
+import {ListedReview} from './ListedReview';
+import {useHasDraft} from './useHasDraft';
 
+const newestShown = 3;
+
+/** The reviews section of a restaurant's page. */
 export default function RestaurantReviews({restaurant}: {restaurant: RestaurantDetail}): ReactElement {
     const {t} = useTranslation();
-    return <SectionHeader title={t('reviews.all.title')} detail={String(restaurant.ratingCount)} />;
+    const navigator = useNavigator();
+    const {id: restaurantId, myReview, foodNotes, ratingCount} = restaurant;
+    const hasDraft = useHasDraft(restaurantId, myReview);
+    const isOpen = restaurant.status === 'open';
+    const placed = (review: ReviewView): PlacedReview => ({...review, restaurantName: restaurant.name});
+    const newest = restaurant.reviews.filter(review => review.id !== myReview?.id).slice(0, newestShown);
+    const write =
+        isOpen && !myReview
+            ? {
+                  label: t(hasDraft ? 'reviews.section.continueDraft' : 'reviews.write.title'),
+                  onPress: () => startWriting(restaurantId),
+              }
+            : undefined;
+
+    return (
+        <View>
+            <SectionHeader title={t('reviews.all.title')} />
+            {ratingCount === 0 ? (
+                <EmptyState
+                    icon="star"
+                    title={t('common.noRatings')}
+                    message={write && t('reviews.section.beFirst')}
+                    action={write}
+                />
+            ) : (
+                <View style={layout.block}>
+                    <RatingSummary restaurant={restaurant} />
+                    {write && <Button compact kind="outline" icon="pen" title={write.label} onPress={write.onPress} />}
+                </View>
+            )}
+            {myReview && (
+                <>
+                    <SectionHeader title={t('reviews.section.yours')} />
+                    <ListedReview review={placed(myReview)} frozen={!isOpen} />
+                </>
+            )}
+            {foodNotes.length > 0 && (
+                <>
+                    <SectionHeader title={t('reviews.foodNotes')} />
+                    <FoodNoteStrip notes={foodNotes} onRead={note => startReading(placed(note))} />
+                    <View style={styles.ruled}>
+                        <Row
+                            icon="book-open"
+                            title={t('reviews.section.allNotes')}
+                            onPress={() => navigator.open('Reviews/All', {restaurantId, foodNotes: true})}
+                        />
+                    </View>
+                </>
+            )}
+            {newest.length > 0 && (
+                <>
+                    <SectionHeader title={t('reviews.section.newest')} />
+                    {newest.map(review => (
+                        <ListedReview key={review.id} review={placed(review)} />
+                    ))}
+                    <Row
+                        icon="comments"
+                        title={t('reviews.section.allReviews')}
+                        value={formatNumber(ratingCount)}
+                        onPress={() => navigator.open('Reviews/All', {restaurantId})}
+                    />
+                </>
+            )}
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({ruled: {borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.divider}});

@@ -12,6 +12,11 @@ export const reviewScreens: Registry<ReviewScreens> = {
     },
     'Reviews/Write': {opens: 'modal', title: 'reviews.write.title', load: () => require('../Reviews/Write').default},
     'Reviews/Report': {opens: 'modal', title: 'reviews.report.title', load: () => require('../Reviews/Report').default},
+    'Photos/Gallery': {
+        opens: 'fullScreen',
+        title: 'reviews.gallery.title',
+        load: () => require('../Photos/Gallery').default,
+    },
     'Admin/Reviews': {opens: 'push', title: 'reviews.queue.title', load: () => require('../Admin/Reviews').default},
     'Admin/RefusedWords': {
         opens: 'modal',

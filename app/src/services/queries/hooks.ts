@@ -9,12 +9,11 @@ import {type Address, type Argument, callApi, readCatalogue, type TaggedCatalogu
 import {isRefusal} from '../../utils/failures';
 import {useOnAppear} from '../../utils/visibility';
 import {queryClient} from './client';
-import {keyOf, type KeyParts, pagedKeyOf} from './keys';
+import {type ItemOf, keyOf, type KeyParts, pagedKeyOf} from './keys';
 import {restoreQuery} from './persistence';
 
 type ReadOptions<R extends Route> = Address<R> & {enabled?: boolean};
 type LooseOptions = KeyParts & {enabled?: boolean};
-type ItemOf<R extends Route> = Reply<R> extends Page<infer Item> ? Item : never;
 type Progress = Pick<UseQueryResult, 'error' | 'dataUpdatedAt'> & {
     refetch: (options: {cancelRefetch: boolean}) => Promise<unknown>;
 };

@@ -1,5 +1,7 @@
-import type {Route} from '@restaurant-discount/contract';
+import type {Page, Reply, Route} from '@restaurant-discount/contract';
 import type {QueryKey} from '@tanstack/react-query';
+
+export type ItemOf<R extends Route> = Reply<R> extends Page<infer Item> ? Item : never;
 
 export interface KeyParts {
     params?: object;

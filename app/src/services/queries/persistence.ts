@@ -1,8 +1,8 @@
-import {routes} from '@restaurant-discount/contract';
+import {type Route, routes} from '@restaurant-discount/contract';
 import type {InfiniteData, Query, QueryClient, QueryKey} from '@tanstack/react-query';
 
 import {isRefusal} from '../../utils/failures';
-import {isKeyOf} from './keys';
+import {isKeyOf, keyOf} from './keys';
 import {openShelf, type Shelf} from './shelf';
 
 /** Only the routes in these lists reach the phone's storage. The first are the same for everyone. */
@@ -50,6 +50,11 @@ function store(shelf: Shelf, query: Query): void {
     }
 }
 
+export function unstore(query: Query): void {
+    lastStored.delete(query);
+    shelfOf(query.queryKey)?.remove(query.queryHash);
+}
+
 export function persistQueries(client: QueryClient): void {
     client.getQueryCache().subscribe(event => {
         const shelf = shelfOf(event.query.queryKey);
@@ -59,8 +64,7 @@ export function persistQueries(client: QueryClient): void {
         if (event.action.type === 'success') {
             store(shelf, event.query);
         } else if (event.action.type === 'error' && isRefusal(event.action.error, 'not_found')) {
-            lastStored.delete(event.query);
-            shelf.remove(event.query.queryHash);
+            unstore(event.query);
         }
     });
 }
@@ -77,6 +81,12 @@ export function restoreQuery(client: QueryClient, queryKey: QueryKey): void {
         lastStored.set(query, stored.data);
         query.setData(stored.data, {updatedAt: stored.readAt, manual: true});
     }
+}
+
+/** Brings in every stored reply of a route. A query's hash, which names it on the shelf, is its key as JSON. */
+export function restoreRoute(client: QueryClient, route: Route): void {
+    const keys = (shelfOf(keyOf(route))?.names() ?? []).map((hash): QueryKey => JSON.parse(hash));
+    keys.filter(key => isKeyOf(key, [route])).forEach(key => restoreQuery(client, key));
 }
 
 /** Restaurants and reviews go too: they hold the member's own offers and hidden review. */

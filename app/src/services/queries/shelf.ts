@@ -10,6 +10,7 @@ interface Index {
 }
 
 export interface Shelf {
+    names: () => string[];
     take: (name: string) => {data: unknown; readAt: number} | undefined;
     put: (name: string, data: unknown, readAt: number) => void;
     /** Records that the stored data was read again unchanged, without rewriting it. */
@@ -43,6 +44,7 @@ export function openShelf(id: string, capacity: number): Shelf {
     }
 
     return {
+        names: () => [...times.keys()],
         take(name) {
             const readAt = times.get(name);
             const data = readAt === undefined ? undefined : readJson(storage, name);

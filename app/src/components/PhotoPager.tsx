@@ -1,0 +1,65 @@
+import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
+import {ScrollView, type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle} from 'react-native';
+
+import {layout} from '../styles/theme';
+
+interface Props {
+    urls: string[];
+    /** The page in view. Changing it turns the pager. */
+    index: number;
+    onTurn: (index: number) => void;
+    renderPage: (url: string, index: number) => ReactNode;
+    /** Gives it its height. */
+    style: StyleProp<ViewStyle>;
+    locked?: boolean;
+}
+
+/** Photos side by side, one in view, turned by a swipe. */
+export function PhotoPager({urls, index, onTurn, renderPage, style, locked = false}: Props): ReactElement {
+    const window = useWindowDimensions();
+    const [width, setWidth] = useState(window.width);
+    const scroller = useRef<ScrollView>(null);
+    const swipedTo = useRef(index);
+    const show = (page: number): void => scroller.current?.scrollTo({x: page * width, animated: false});
+    useEffect(() => {
+        if (swipedTo.current !== index) {
+            swipedTo.current = index;
+            show(index);
+        }
+    });
+    return (
+        <View
+            style={style}
+            onLayout={({nativeEvent}) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
+            <ScrollView
+                ref={scroller}
+                horizontal
+                pagingEnabled
+                tabIndex={0}
+                testID="photo-pager"
+                scrollEnabled={!locked}
+                showsHorizontalScrollIndicator={false}
+                scrollEventThrottle={32}
+                style={layout.fill}
+                onContentSizeChange={() => show(index)}
+                onScroll={({nativeEvent}) => {
+                    const page = Math.min(
+                        urls.length - 1,
+                        Math.max(0, Math.round(nativeEvent.contentOffset.x / width)),
+                    );
+                    if (page !== swipedTo.current) {
+                        swipedTo.current = page;
+                        onTurn(page);
+                    }
+                }}>
+                {urls.map((url, page) => (
+                    <View key={url} style={[styles.page, {width}]}>
+                        {renderPage(url, page)}
+                    </View>
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({page: {height: '100%', overflow: 'hidden'}});

@@ -1,0 +1,85 @@
+import type {ReviewView} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {colors, layout, radius, spacing} from '../../styles/theme';
+import {excerptOf} from '../../utils/reviewWords';
+import {Avatar} from '../Avatar';
+import {Icon} from '../Icon';
+import {Photo} from '../Photo';
+import {PhotoTag} from '../PhotoTag';
+import {Stars} from '../Stars';
+import {Text} from '../Text';
+
+interface Props {
+    notes: ReviewView[];
+    onRead: (note: ReviewView) => void;
+}
+
+const gap = 12;
+
+/** The cover over a few lines. A note with no picture gives the room to its words. */
+function Preview({note}: {note: ReviewView}): ReactElement {
+    const [cover] = note.photoUrls;
+    const excerpt = excerptOf(note.text).replaceAll('\n', ' ');
+    return cover ? (
+        <View style={styles.grow}>
+            <View aria-hidden>
+                <Photo url={cover} style={styles.cover} />
+                {note.photoUrls.length > 1 && <PhotoTag icon="images" title={String(note.photoUrls.length)} />}
+            </View>
+            <Text numberOfLines={2} style={styles.excerpt}>
+                {excerpt}
+            </Text>
+        </View>
+    ) : (
+        <View style={[styles.grow, styles.quote]}>
+            <Icon name="quote-left" color={colors.primary} />
+            <Text numberOfLines={6}>{excerpt}</Text>
+        </View>
+    );
+}
+
+/** Food notes side by side, led by their pictures. The next one peeks in, to show that there is more. */
+export function FoodNoteStrip({notes, onRead}: Props): ReactElement {
+    const width = Math.min(280, useWindowDimensions().width * 0.72);
+    const cards = notes.map(note => (
+        <Pressable
+            key={note.id}
+            role="button"
+            testID="food-note"
+            onPress={() => onRead(note)}
+            style={({pressed}) => [styles.card, notes.length > 1 ? {width} : layout.fill, pressed && layout.dimmed]}>
+            <Preview note={note} />
+            <View style={[layout.line, styles.author]}>
+                <Avatar name={note.displayName} size={24} />
+                <Text variant="subtitle" numberOfLines={1} style={layout.fill}>
+                    {note.displayName}
+                </Text>
+                <Stars value={note.stars} size={12} />
+            </View>
+        </Pressable>
+    ));
+    return notes.length > 1 ? (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            snapToInterval={width + gap}
+            decelerationRate="fast"
+            contentContainerStyle={styles.strip}>
+            {cards}
+        </ScrollView>
+    ) : (
+        <View style={styles.strip}>{cards}</View>
+    );
+}
+
+const styles = StyleSheet.create({
+    strip: {flexDirection: 'row', gap, padding: spacing.m},
+    card: {overflow: 'hidden', borderWidth: 1, borderColor: colors.divider, borderRadius: radius.box},
+    grow: {flexGrow: 1},
+    cover: {aspectRatio: 3 / 2},
+    excerpt: {marginHorizontal: gap, marginTop: 10, fontWeight: '500'},
+    quote: {gap: spacing.s, padding: spacing.m, backgroundColor: colors.primaryTint},
+    author: {paddingHorizontal: gap, paddingVertical: 10},
+});

@@ -1,0 +1,63 @@
+import type {RestaurantView} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, layout, spacing} from '../../styles/theme';
+import {formatNumber} from '../../utils/formats';
+import {describeReviewCount} from '../../utils/reviewWords';
+import {Icon} from '../Icon';
+import {ProgressBar} from '../ProgressBar';
+import {Stars} from '../Stars';
+import {Text} from '../Text';
+
+export const starsDescending = [5, 4, 3, 2, 1] as const;
+
+/** The average, the count and a bar for each star. Nothing, when there are no ratings. */
+export function RatingSummary({restaurant}: {restaurant: RestaurantView}): ReactElement | null {
+    const {t} = useTranslation();
+    const {ratingAvg, ratingCount, ratingBreakdown} = restaurant;
+    if (ratingAvg === null) {
+        return null;
+    }
+    const countWidth = {minWidth: 8 * formatNumber(Math.max(...ratingBreakdown)).length};
+    return (
+        <View style={[layout.wrap, styles.summary]} testID="rating-summary">
+            <View style={styles.average}>
+                <Text variant="figure">{ratingAvg.toFixed(1)}</Text>
+                <Stars value={ratingAvg} size={15} />
+                <Text variant="subtitle">{describeReviewCount(ratingCount)}</Text>
+            </View>
+            <View style={styles.bars}>
+                {starsDescending.map(stars => {
+                    const count = ratingBreakdown[stars - 1] ?? 0;
+                    return (
+                        <View key={stars} style={[layout.line, styles.bar]}>
+                            <Text aria-hidden variant="caption" style={styles.digits}>
+                                {stars}
+                            </Text>
+                            <Icon name="star" size={9} color={colors.muted} />
+                            <ProgressBar
+                                share={count / ratingCount}
+                                color="star"
+                                label={`${t('reviews.starCount', {count: stars})}: ${describeReviewCount(count)}`}
+                                style={layout.fill}
+                            />
+                            <Text aria-hidden variant="caption" style={[styles.digits, countWidth]}>
+                                {formatNumber(count)}
+                            </Text>
+                        </View>
+                    );
+                })}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: {columnGap: spacing.l, justifyContent: 'center'},
+    average: {alignItems: 'center', gap: spacing.xs},
+    bars: {flexGrow: 1, flexBasis: 150, gap: spacing.xs},
+    bar: {gap: spacing.xs},
+    digits: {textAlign: 'right', fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,83 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+
+import {IconButton} from '../../components/Button';
+import {Photo} from '../../components/Photo';
+import {PhotoPager} from '../../components/PhotoPager';
+import {Text} from '../../components/Text';
+import {Zoomable} from '../../components/Zoomable';
+import type {PropsOf} from '../../navigation/definitions';
+import {useNavigator} from '../../navigation/hooks';
+import {colors, layout, radius, spacing, touchTarget} from '../../styles/theme';
+
+export default function GalleryScreen({urls, index: first = 0, restricted}: PropsOf<'Photos/Gallery'>): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const [index, setIndex] = useState(first);
+    const [zoomed, setZoomed] = useState(false);
+    function turnTo(page: number): void {
+        setIndex(page);
+        setZoomed(false);
+    }
+
+    return (
+        <SafeAreaView style={layout.screen}>
+            <View style={[layout.line, styles.bar]}>
+                <IconButton icon="times" label={t('common.close')} color={colors.text} onPress={navigator.close} />
+                <Text variant="title" centered aria-live="polite" style={styles.counter}>
+                    {`${index + 1} / ${urls.length}`}
+                </Text>
+            </View>
+            <PhotoPager
+                urls={urls}
+                index={index}
+                onTurn={turnTo}
+                locked={zoomed}
+                style={styles.stage}
+                renderPage={(url, page) => (
+                    <Zoomable zoomed={zoomed && page === index} onZoom={setZoomed}>
+                        <Photo
+                            url={url}
+                            size="large"
+                            fit="contain"
+                            restricted={restricted}
+                            label={t('reviews.gallery.photo', {number: page + 1, total: urls.length})}
+                            style={styles.stage}
+                        />
+                    </Zoomable>
+                )}
+            />
+            {urls.length > 1 && (
+                <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.thumbs}>
+                    {urls.map((url, page) => (
+                        <Pressable
+                            key={url}
+                            role="button"
+                            aria-label={t('reviews.gallery.show', {number: page + 1})}
+                            onPress={() => turnTo(page)}
+                            style={({pressed}) => [
+                                styles.frame,
+                                page === index && styles.chosen,
+                                pressed && layout.dimmed,
+                            ]}>
+                            <Photo url={url} restricted={restricted} style={styles.thumb} />
+                        </Pressable>
+                    ))}
+                </ScrollView>
+            )}
+        </SafeAreaView>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {padding: spacing.xs, gap: 0},
+    counter: {flex: 1, marginRight: touchTarget, fontVariant: ['tabular-nums']},
+    stage: {flex: 1, backgroundColor: colors.black},
+    strip: {flexGrow: 0},
+    thumbs: {flexGrow: 1, justifyContent: 'center', gap: 2, padding: spacing.s},
+    frame: {padding: 2, borderWidth: 2, borderColor: colors.white, borderRadius: radius.box},
+    chosen: {borderColor: colors.primary},
+    thumb: {width: 40, height: 40, borderRadius: radius.small},
+});

@@ -1,0 +1,115 @@
+import {listLimits, type Parsed, type RestaurantDetail, routes, type Sent} from '@restaurant-discount/contract';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+
+import {type SubmitForm, useSubmitForm} from '../../../components/form/useSubmitForm';
+import type {PhotoUploads} from '../../../definitions/photos';
+import {useLeaveGuard, useNavigator} from '../../../navigation/hooks';
+import {urlsOf, usePhotoUploads} from '../../../services/photos/uploads';
+import {
+    contentOf,
+    type Draft,
+    dropDraft,
+    fingerprint,
+    isOvertaken,
+    keepDraft,
+    readDraft,
+} from '../../../services/reviews/drafts';
+import {saveReview} from '../../../services/reviews/writing';
+import {askOnLeaving, mayDiscardDraft, mayDropPhotos, mayReplace} from './questions';
+
+export interface ReviewFormProps {
+    restaurant: RestaurantDetail;
+    memberId: string;
+    /** Starts the form again from what is saved. */
+    onRestart: () => void;
+}
+
+interface ReviewFormState {
+    form: SubmitForm<Sent<typeof routes.writeReview, 'body'>, Parsed<typeof routes.writeReview, 'body'>>;
+    uploads: PhotoUploads;
+    draft: Draft;
+    /** It began from a draft of an earlier visit. */
+    restored: boolean;
+    /** The saved review has changed since the draft began. */
+    overtaken: boolean;
+    discard: () => Promise<void>;
+}
+
+/** The form of a review, kept as a draft at every change. */
+export function useReviewForm({restaurant, memberId, onRestart}: ReviewFormProps): ReviewFormState {
+    const navigator = useNavigator();
+    const owner = {memberId, restaurantId: restaurant.id};
+    const saved = restaurant.myReview;
+    const savedPrint = fingerprint(contentOf(saved));
+    const [stored] = useState(() => readDraft(owner, saved));
+    const [{base, photos: firstPhotos, ...first}] = useState<Draft>(stored ?? {...contentOf(saved), base: savedPrint});
+    /** Once saved or discarded, a late change such as an upload's end must not bring the draft back. */
+    const finished = useRef(false);
+
+    const form = useSubmitForm({
+        schema: routes.writeReview.body,
+        defaults: {...first, photoUrls: urlsOf(firstPhotos)},
+        onSubmit: async () => {
+            const losesPhotos = !draft.isFoodNote && draft.photos.length > 0;
+            if (losesPhotos && !(await mayDropPhotos(draft.photos.length))) {
+                return;
+            }
+            if (await saveReview(owner, draft, mayReplace)) {
+                finished.current = true;
+                await navigator.close();
+            }
+        },
+    });
+    const uploads = usePhotoUploads({
+        initial: firstPhotos,
+        max: listLimits.reviewPhotos,
+        onChange: urls => form.fields.setValue('photoUrls', urls, {shouldValidate: true}),
+    });
+    const {stars, text, isFoodNote = false} = form.fields.watch();
+    const draft: Draft = {stars, text, isFoodNote, photos: uploads.slots, base};
+    const draftPrint = fingerprint(draft);
+    const changed = draftPrint !== base;
+
+    const follow = useEffectEvent(() => {
+        if (finished.current) {
+            return;
+        }
+        if (changed) {
+            keepDraft(owner, draft);
+            return;
+        }
+        dropDraft(owner);
+        // The form opened on the phone's copy, and the server has since told of another.
+        if (savedPrint !== base) {
+            onRestart();
+        }
+    });
+    useEffect(() => follow(), [draftPrint, savedPrint]);
+
+    function finish(): void {
+        finished.current = true;
+        dropDraft(owner);
+    }
+
+    useLeaveGuard(changed, async () => {
+        const answer = await askOnLeaving();
+        if (answer === 'discard') {
+            finish();
+        }
+        return answer !== 'stay';
+    });
+
+    return {
+        form,
+        uploads,
+        draft,
+        restored: stored !== undefined && changed,
+        overtaken: changed && !form.busy && isOvertaken(draft, saved),
+        discard: async () => {
+            if (await mayDiscardDraft()) {
+                finish();
+                onRestart();
+            }
+        },
+    };
+}

@@ -1,0 +1,63 @@
+import type {PlacedReview, ReviewView} from '@restaurant-discount/contract';
+
+import {open, requireSignIn} from '../../navigation/commands';
+import {keepForReading} from '../../services/reviews/cache';
+import {blockAuthor} from '../../services/reviews/safety';
+import {deleteReview} from '../../services/reviews/writing';
+import {useSession} from '../../stores/session';
+import {showAlert} from '../../utils/alert';
+import {confirmDestructive, showFailure} from '../../utils/dialogs';
+import {i18n} from '../../utils/i18n';
+
+export function startReading(review: PlacedReview): Promise<void> {
+    keepForReading(review);
+    return open('Reviews/Read', {reviewId: review.id});
+}
+
+export async function startWriting(restaurantId: string): Promise<void> {
+    if (await requireSignIn()) {
+        await open('Reviews/Write', {restaurantId});
+    }
+}
+
+/** Whether the act succeeded. A failure is shown. */
+function attempt(act: Promise<void>): Promise<boolean> {
+    return act.then(
+        () => true,
+        failure => showFailure(failure).then(() => false),
+    );
+}
+
+/** Asks first. Resolves with whether the review is gone. */
+export async function askToDelete(review: ReviewView): Promise<boolean> {
+    const agreed = await confirmDestructive({
+        title: i18n.t('reviews.actions.deleteTitle'),
+        message: i18n.t('reviews.actions.deleteMessage'),
+        confirmLabel: i18n.t('common.delete'),
+    });
+    return agreed && attempt(deleteReview(review));
+}
+
+async function askToBlock({memberId, displayName}: ReviewView): Promise<boolean> {
+    const agreed = await confirmDestructive({
+        title: i18n.t('reviews.actions.blockTitle', {name: displayName}),
+        message: i18n.t('reviews.actions.blockMessage'),
+        confirmLabel: i18n.t('reviews.actions.blockConfirm'),
+    });
+    return agreed && attempt(blockAuthor(memberId));
+}
+
+/** Offers to report a review or to block its author. Resolves with whether they were blocked. */
+export async function offerReportOrBlock(review: ReviewView): Promise<boolean> {
+    const choice = await showAlert(i18n.t('reviews.actions.menu', {name: review.displayName}), undefined, [
+        {label: i18n.t('reviews.report.title')},
+        {label: i18n.t('reviews.actions.block'), style: 'destructive'},
+        {label: i18n.t('common.cancel'), style: 'cancel'},
+    ]);
+    const act = choice === undefined ? undefined : ['report', 'block'][choice];
+    // A guest who signs in may turn out to be the author.
+    if (!act || !(await requireSignIn()) || useSession.getState().member?.id === review.memberId) {
+        return false;
+    }
+    return act === 'block' ? askToBlock(review) : open('Reviews/Report', {reviewId: review.id}).then(() => false);
+}

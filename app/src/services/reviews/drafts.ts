@@ -1,0 +1,53 @@
+import type {ReviewView} from '@restaurant-discount/contract';
+
+import type {FormPhoto} from '../../definitions/photos';
+import {memberStorage, readJson, writeJson} from '../../utils/storage';
+
+export interface ReviewContent {
+    /** 0 until a star is chosen. */
+    stars: number;
+    text: string;
+    isFoodNote: boolean;
+    photos: FormPhoto[];
+}
+
+export interface Draft extends ReviewContent {
+    /** The fingerprint of the saved review when the draft began. If that has changed, the draft is the older one. */
+    base: string;
+}
+
+/** Whose review, of which restaurant. */
+export type ReviewOwner = Pick<ReviewView, 'memberId' | 'restaurantId'>;
+
+const storageKey = ({memberId, restaurantId}: ReviewOwner): string => `review-draft/${memberId}/${restaurantId}`;
+
+export function contentOf(review: ReviewView | null): ReviewContent {
+    const {stars = 0, text = '', isFoodNote = false, photoUrls = []} = review ?? {};
+    return {stars, text, isFoodNote, photos: photoUrls.map(url => ({url}))};
+}
+
+/** Equal for equal contents. */
+export function fingerprint({stars, text, isFoodNote, photos}: ReviewContent): string {
+    return JSON.stringify([stars, text, isFoodNote, photos.map(photo => photo.url ?? photo.picked?.uri)]);
+}
+
+/** Whether saving `content` would overwrite a review that its author has not seen beside it. */
+export function isOvertaken({base, ...content}: Draft, saved: ReviewView | null): boolean {
+    return saved !== null && ![base, fingerprint(content)].includes(fingerprint(contentOf(saved)));
+}
+
+/** The unsaved work on a review. A draft that says what is saved, as after a lost reply, is none. */
+export function readDraft(owner: ReviewOwner, saved: ReviewView | null): Draft | undefined {
+    const draft = readJson<Draft>(memberStorage, storageKey(owner));
+    return draft && fingerprint(draft) !== fingerprint(contentOf(saved)) ? draft : undefined;
+}
+
+export function keepDraft(owner: ReviewOwner, draft: Draft): void {
+    // The system may clear the picker's copy, so an uploaded photo is kept by its address alone.
+    const photos = draft.photos.map(({url, picked}) => (url ? {url} : {picked}));
+    writeJson(memberStorage, storageKey(owner), {...draft, photos});
+}
+
+export function dropDraft(owner: ReviewOwner): void {
+    memberStorage.removeItem(storageKey(owner));
+}

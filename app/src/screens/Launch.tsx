@@ -3,16 +3,25 @@ import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 
 import mark from '../../assets/icons/mark.png';
+import {open} from '../navigation/commands';
 import {showTabs} from '../navigation/start';
+import {interruptedUse} from '../services/offers/resume';
 import {restoreSession} from '../services/session';
 import {layout} from '../styles/theme';
 import {reportError} from '../utils/crashReports';
+
+async function reopenUse(): Promise<void> {
+    const redemptionId = interruptedUse();
+    if (redemptionId) {
+        await open('Offers/Use', {redemptionId, intent: 'resume'});
+    }
+}
 
 /** It looks as the native launch screen does, so the two pass for one. */
 export default function LaunchScreen(): ReactElement {
     const {t} = useTranslation();
     useEffect(() => {
-        restoreSession().catch(reportError).then(showTabs);
+        restoreSession().catch(reportError).then(showTabs).then(reopenUse);
     }, []);
     return (
         <View style={[layout.screen, layout.centered]}>

@@ -1,4 +1,5 @@
 import {taipeiZone} from '@restaurant-discount/contract';
+import type {TFunction} from 'i18next';
 import {DateTime} from 'luxon';
 
 import {i18n} from './i18n';
@@ -26,18 +27,16 @@ export function formatDayAndTime(moment: Moment): string {
 }
 
 /** How long ago, in the largest whole unit. */
-export function formatAge(milliseconds: number): string {
+export function formatAge(milliseconds: number, t: TFunction = i18n.t): string {
     const minutes = Math.floor(milliseconds / 60_000);
     const hours = Math.floor(minutes / 60);
     if (minutes < 1) {
-        return i18n.t('common.justNow');
+        return t('common.justNow');
     }
     if (hours < 1) {
-        return i18n.t('common.minutesAgo', {count: minutes});
+        return t('common.minutesAgo', {count: minutes});
     }
-    return hours < 24
-        ? i18n.t('common.hoursAgo', {count: hours})
-        : i18n.t('common.daysAgo', {count: Math.floor(hours / 24)});
+    return hours < 24 ? t('common.hoursAgo', {count: hours}) : t('common.daysAgo', {count: Math.floor(hours / 24)});
 }
 
 /** A whole number with thousands marks, which both languages write alike. */

@@ -1,6 +1,7 @@
 export interface OfferScreens {
     'Offers/Mine': object;
     'Offers/Unlock': {restaurantId: string; offerId: string};
-    'Offers/Use': {redemptionId: string};
+    /** With no `intent` it shows the redemption as it stands. `resume` follows a kill of the app. */
+    'Offers/Use': {redemptionId: string; intent?: 'start' | 'resume'};
     'Offers/Keys': object;
 }

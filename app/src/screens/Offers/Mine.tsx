@@ -1,3 +1,95 @@
-export default function MineScreen(): null {
-    return null;
+import {type RedemptionView, redemptionSegments, useRules} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {EmptyState} from '../../components/EmptyState';
+import {LoadedList} from '../../components/loading/LoadedList';
+import {UseButton} from '../../components/offers/OfferButton';
+import {RedemptionRow} from '../../components/offers/RedemptionRow';
+import {Row} from '../../components/Row';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {Segments} from '../../components/Segments';
+import {useNavigator} from '../../navigation/hooks';
+import {isHeld} from '../../services/offers/settle';
+import {useBalance} from '../../services/offers/useBalance';
+import {useMyOffers} from '../../services/offers/useMyOffers';
+import {useOnline} from '../../stores/connection';
+import {showSegment, useSegment} from '../../stores/myOffers';
+import {layout, spacing} from '../../styles/theme';
+import {openUse} from './parts/openUse';
+
+const emptyIcons = {unlocked: 'ticket-alt', used: 'receipt', expired: 'calendar-check'} as const;
+
+export default function MineScreen(): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const online = useOnline();
+    const segment = useSegment();
+    const segments = useMyOffers();
+    const balance = useBalance();
+
+    if (balance.keys === undefined) {
+        return (
+            <ScrollScreen>
+                <EmptyState
+                    icon="ticket-alt"
+                    title={t('offers.mine.guest')}
+                    message={t('offers.mine.guestHint', {count: useRules.startingKeys})}
+                    action={{label: t('common.signIn'), onPress: navigator.requireSignIn}}
+                />
+            </ScrollScreen>
+        );
+    }
+
+    async function reload(): Promise<void> {
+        await Promise.all([balance, ...Object.values(segments)].map(source => source.reload()));
+    }
+
+    function row({item}: {item: RedemptionView}): ReactElement {
+        const button = isHeld(item) && (
+            <UseButton redemption={item} online={online} onPress={() => openUse(item, 'start')} />
+        );
+        return <RedemptionRow redemption={item} onPress={() => openUse(item)} button={button} />;
+    }
+
+    const browse = {label: t('offers.mine.browse'), onPress: () => navigator.switchTab('discover', {popToRoot: true})};
+    return (
+        <LoadedList
+            key={segment}
+            source={{...segments[segment], reload}}
+            keyExtractor={({id}) => id}
+            renderItem={row}
+            above={
+                <>
+                    <Row
+                        icon="key"
+                        title={t('common.keys', {count: balance.keys})}
+                        value={t('offers.keys.title')}
+                        onPress={() => navigator.open('Offers/Keys')}
+                    />
+                    <View style={[styles.segments, layout.divided]}>
+                        <Segments
+                            label={t('common.tabs.offers')}
+                            choices={redemptionSegments.map(value => ({
+                                value,
+                                label: t(`offers.mine.segments.${value}`),
+                            }))}
+                            value={segment}
+                            onChange={showSegment}
+                        />
+                    </View>
+                </>
+            }
+            empty={
+                <EmptyState
+                    icon={emptyIcons[segment]}
+                    title={t(`offers.mine.empty.${segment}`)}
+                    action={segment === 'unlocked' ? browse : undefined}
+                />
+            }
+        />
+    );
 }
+
+const styles = StyleSheet.create({segments: {paddingHorizontal: spacing.m, paddingVertical: spacing.s}});

@@ -1,20 +1,60 @@
-import type {RestaurantDetail} from '@restaurant-discount/contract';
+import {type RestaurantDetail, taipeiDay} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {Row} from '../../components/Row';
+import {EmptyState} from '../../components/EmptyState';
+import {UnlockButton, UseButton} from '../../components/offers/OfferButton';
+import {OfferSummary} from '../../components/offers/OfferSummary';
+import {SectionHeader} from '../../components/SectionHeader';
 import {useNavigator} from '../../navigation/hooks';
+import {availabilityOn, isHeld, useSettled} from '../../services/offers/settle';
+import {useOnline} from '../../stores/connection';
+import {layout} from '../../styles/theme';
+import {useClock} from '../../utils/useClock';
+import {openUse} from './parts/openUse';
 
+/** The offers section of Restaurant Detail. */
 export default function RestaurantOffers({restaurant}: {restaurant: RestaurantDetail}): ReactElement {
+    const {t} = useTranslation();
     const navigator = useNavigator();
+    const online = useOnline();
+    const today = useClock(taipeiDay);
+    const redemptions = useSettled(restaurant.held)?.filter(isHeld);
+    const rows = restaurant.offers
+        .map(offer => ({offer, held: redemptions?.find(({offerId}) => offerId === offer.id)}))
+        .filter(({offer, held}) => held || offer.validTo >= today);
+
+    async function unlock(offerId: string): Promise<void> {
+        if (await navigator.requireSignIn()) {
+            await navigator.open('Offers/Unlock', {restaurantId: restaurant.id, offerId});
+        }
+    }
+
     return (
         <>
-            {restaurant.offers.map(({id, title, terms}) => (
-                <Row
-                    key={id}
-                    title={title}
-                    subtitle={terms}
-                    onPress={() => navigator.open('Offers/Unlock', {restaurantId: restaurant.id, offerId: id})}
+            <SectionHeader title={t('offers.title')} />
+            {rows.length === 0 && (
+                <EmptyState
+                    icon="ticket-alt"
+                    title={t('offers.none')}
+                    message={restaurant.status === 'open' ? t('offers.noneHint') : undefined}
                 />
+            )}
+            {rows.map(({offer, held}) => (
+                <View key={offer.id} testID="offer" style={[layout.block, layout.divided]}>
+                    <OfferSummary offer={offer} held={held} />
+                    {held ? (
+                        <UseButton redemption={held} online={online} onPress={() => openUse(held, 'start')} />
+                    ) : (
+                        <UnlockButton
+                            offer={offer}
+                            availability={availabilityOn(today, offer)}
+                            online={online}
+                            onPress={() => unlock(offer.id)}
+                        />
+                    )}
+                </View>
             ))}
         </>
     );

@@ -1,11 +1,154 @@
-import type {ReactElement} from 'react';
+import {type Reply, routes, taipeiDay} from '@restaurant-discount/contract';
+import {type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Pending} from '../../components/loading/LoadedScreen';
+import {SkeletonRows} from '../../components/loading/SkeletonRows';
+import {ActBanner} from '../../components/offers/ActBanner';
+import {UnlockTerms} from '../../components/offers/UnlockTerms';
+import {type Mark, Verdict} from '../../components/offers/Verdict';
 import {Sheet} from '../../components/Sheet';
-import {useNavigator} from '../../navigation/hooks';
+import {Text} from '../../components/Text';
+import type {PropsOf} from '../../navigation/definitions';
+import {useLeaveGuard, useNavigator} from '../../navigation/hooks';
+import {unlocking} from '../../services/offers/acts';
+import {availabilityOn, isHeld, useSettled} from '../../services/offers/settle';
+import {useAct} from '../../services/offers/useAct';
+import {useBalance} from '../../services/offers/useBalance';
+import {useSavedSegment} from '../../services/offers/useMyOffers';
+import {useRouteQuery} from '../../services/queries/hooks';
+import {useOnline} from '../../stores/connection';
+import {showSegment} from '../../stores/myOffers';
+import {layout} from '../../styles/theme';
+import {isRefusal} from '../../utils/failures';
+import {describeFailure} from '../../utils/failureWords';
+import {useClock} from '../../utils/useClock';
+import {useOnAppear} from '../../utils/visibility';
+import {openUse} from './parts/openUse';
 
-export default function UnlockScreen(): ReactElement {
+function Outcome({title, lines = [], ...mark}: Mark & {title: string; lines?: string[]}): ReactElement {
+    return (
+        <View style={layout.block}>
+            <Verdict {...mark}>
+                <Text variant="heading" centered>
+                    {title}
+                </Text>
+                {lines.map(line => (
+                    <Text key={line} color="muted" centered>
+                        {line}
+                    </Text>
+                ))}
+            </Verdict>
+        </View>
+    );
+}
+
+export default function UnlockScreen({restaurantId, offerId}: PropsOf<'Offers/Unlock'>): ReactElement {
     const {t} = useTranslation();
     const navigator = useNavigator();
-    return <Sheet title={t('offers.unlock.title')} onDismiss={navigator.close} />;
+    const online = useOnline();
+    const today = useClock(taipeiDay);
+    const {keys} = useBalance();
+    const restaurant = useRouteQuery(routes.restaurant, {params: {id: restaurantId}});
+    const act = useAct<Reply<typeof routes.unlock>>();
+    // My Offers may never have been opened, and must hold this offer by the time the signal goes.
+    useSavedSegment('unlocked');
+    useLeaveGuard(act.phase === 'sending', () => false);
+    // Back from Activate card, the refusal for want of keys no longer stands.
+    useOnAppear(act.forget, {again: true});
+
+    const offer = restaurant.data?.offers.find(({id}) => id === offerId);
+    const held = useSettled(restaurant.data?.held)?.find(known => known.offerId === offerId && isHeld(known));
+    const availability = offer ? availabilityOn(today, offer) : 'unavailable';
+    // Until a lost reply is explained, the missing key or last unit may be this member's own unlock.
+    const sure = act.phase === 'idle';
+
+    const sheet = (body: ReactNode, footer?: ReactNode): ReactElement => (
+        <Sheet
+            title={t('offers.unlock.title')}
+            onDismiss={navigator.close}
+            locked={act.phase === 'sending'}
+            footer={footer}>
+            {body}
+        </Sheet>
+    );
+
+    function showMine(): void {
+        showSegment('unlocked');
+        void navigator.switchTab('offers', {popToRoot: true});
+    }
+
+    if (keys === undefined) {
+        return sheet(
+            <Outcome icon="user" tone="primary" title={t('offers.unlock.guest')} />,
+            <Button title={t('common.signIn')} onPress={navigator.requireSignIn} />,
+        );
+    }
+    if (held || act.result || isRefusal(act.failure, 'already_held')) {
+        const title = t(act.result || !sure ? 'offers.unlock.done' : 'offers.unlock.alreadyHeld');
+        const lines = [t('offers.unlock.doneHint'), t('offers.unlock.left', {count: keys})];
+        // Done takes Confirm's place, so that a second tap starts nothing.
+        return sheet(
+            <Outcome icon="lock-open" tone="success" title={title} lines={lines} />,
+            <>
+                {held && online && !held.lockedUntil ? (
+                    <Button
+                        tone="success"
+                        icon="ticket-alt"
+                        title={t('offers.buttons.useNow')}
+                        onPress={() => Promise.all([navigator.close(), openUse(held, 'start')])}
+                    />
+                ) : (
+                    <Button title={t('offers.unlock.toMine')} onPress={showMine} />
+                )}
+                <Button kind="outline" title={t('common.done')} onPress={navigator.close} />
+            </>,
+        );
+    }
+    if (!restaurant.data && !isRefusal(restaurant.failure, 'not_found')) {
+        return sheet(<Pending source={restaurant} skeleton={<SkeletonRows count={3} />} />);
+    }
+    if (!offer || (sure && availability !== 'available') || isRefusal(act.failure, 'no_stock', 'unavailable')) {
+        const soldOut = availability === 'sold_out' || isRefusal(act.failure, 'no_stock');
+        return sheet(
+            <Outcome
+                icon={soldOut ? 'box-open' : 'ban'}
+                title={t(soldOut ? 'offers.unlock.soldOut' : 'offers.unlock.unavailable')}
+                lines={sure ? [t('offers.unlock.nothingSpent')] : []}
+            />,
+            <Button title={t('offers.unlock.others')} onPress={navigator.close} />,
+        );
+    }
+
+    const short = sure && (keys < offer.keyCost || isRefusal(act.failure, 'no_keys'));
+    const confirm = (): unknown => (act.phase === 'unsure' ? act.checkAgain() : act.run(unlocking(offer)));
+    return sheet(
+        <>
+            <ActBanner phase={act.phase} advice={t('offers.unlock.unsure')} />
+            {sure && !online && <Banner tone="warning" icon="wifi" message={t('offers.connect')} />}
+            {isRefusal(act.failure, 'cost_changed') ? (
+                <Banner tone="warning" message={t('offers.unlock.costChanged')} />
+            ) : (
+                act.failure !== undefined && !short && <Banner tone="danger" message={describeFailure(act.failure)} />
+            )}
+            <UnlockTerms offer={offer} keys={keys} short={short} />
+        </>,
+        short ? (
+            <Button
+                icon="credit-card"
+                title={t('offers.card.activate')}
+                onPress={() => navigator.open('Account/Card')}
+            />
+        ) : (
+            <Button
+                title={t(act.phase === 'unsure' ? 'offers.act.checkAgain' : 'offers.unlock.confirm')}
+                busy={act.busy}
+                disabled={sure && !online}
+                onPress={confirm}
+            />
+        ),
+    );
 }

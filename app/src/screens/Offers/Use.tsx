@@ -1,3 +1,91 @@
-export default function UseScreen(): null {
-    return null;
+import {useKeepAwake} from 'expo-keep-awake';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {Pending} from '../../components/loading/LoadedScreen';
+import {LiveClock} from '../../components/offers/Clocks';
+import {useIsSmallPhone} from '../../components/offers/looks';
+import {Stamp} from '../../components/offers/Stamp';
+import {Ticket} from '../../components/offers/Ticket';
+import type {PropsOf} from '../../navigation/definitions';
+import {useLeaveGuard, useNavigator} from '../../navigation/hooks';
+import {forgetOpenUse} from '../../services/offers/resume';
+import {isHeld} from '../../services/offers/settle';
+import {useTable} from '../../services/offers/useTable';
+import {showSegment} from '../../stores/myOffers';
+import {useMember} from '../../stores/session';
+import {colors, layout, radius, spacing} from '../../styles/theme';
+import {StaffPanel} from './parts/StaffPanel';
+
+export default function UseScreen({redemptionId, intent}: PropsOf<'Offers/Use'>): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const {top, bottom} = useSafeAreaInsets();
+    const small = useIsSmallPhone();
+    const displayName = useMember()?.displayName ?? '';
+    const table = useTable(redemptionId, intent);
+    const {redemption} = table;
+    useKeepAwake(undefined, {suppressDeactivateWarnings: true});
+    // Only a use that the member did not leave is opened again at the next launch.
+    useLeaveGuard(true, () => {
+        forgetOpenUse();
+        return true;
+    });
+
+    function finish(): void {
+        forgetOpenUse();
+        showSegment('used');
+        void navigator.switchTab('offers', {popToRoot: true});
+    }
+
+    if (redemption && table.stamped) {
+        return (
+            <View style={[layout.screen, {paddingTop: top, paddingBottom: bottom}]}>
+                <Stamp redemption={redemption} displayName={displayName} onDone={finish} />
+            </View>
+        );
+    }
+
+    const spent = redemption !== undefined && !isHeld(redemption);
+    const padding = small ? spacing.s : spacing.m;
+    return (
+        <View style={[layout.screen, {paddingTop: top}]}>
+            <View style={styles.bar}>
+                <Button
+                    compact
+                    kind="clear"
+                    title={t(spent ? 'common.close' : 'common.cancel')}
+                    onPress={navigator.leave}
+                />
+                {!spent && (
+                    <View style={layout.line}>
+                        <Icon name="clock" outline size={16} color={colors.muted} />
+                        <LiveClock variant={small ? 'title' : 'heading'} header={false} maxFontSizeMultiplier={1.4} />
+                    </View>
+                )}
+            </View>
+            <ScrollView bounces={false} contentContainerStyle={styles.page}>
+                {redemption ? (
+                    <>
+                        <Ticket redemption={redemption} displayName={displayName} spent={spent} />
+                        <View style={[styles.panel, {padding, paddingBottom: Math.max(bottom, padding)}]}>
+                            <StaffPanel table={table} redemption={redemption} />
+                        </View>
+                    </>
+                ) : (
+                    <Pending source={table.source} />
+                )}
+            </ScrollView>
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({
+    bar: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingRight: spacing.m},
+    page: {flexGrow: 1},
+    panel: {borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.section},
+});

@@ -1,0 +1,36 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {formatTime} from '../../utils/formats';
+import {useClock} from '../../utils/useClock';
+import {Text} from '../Text';
+
+// Each is a leaf with a clock of its own, so a tick redraws one text and nothing around it.
+
+type TextProps = ComponentProps<typeof Text>;
+
+export function LiveClock({style, ...text}: TextProps): ReactElement {
+    const second = useClock(now => Math.floor(now / 1000));
+    return (
+        <Text role="timer" testID="clock" {...text} style={[styles.digits, style]}>
+            {formatTime(second * 1000, {seconds: true})}
+        </Text>
+    );
+}
+
+interface CountdownProps extends TextProps {
+    until: string;
+    /** Its whole length in seconds. A slow reply leaves the phone's clock behind, and must not show more than this. */
+    length: number;
+}
+
+export function Countdown({until, length, style, ...text}: CountdownProps): ReactElement {
+    const left = useClock(now => Math.min(length, Math.max(0, Math.ceil((Date.parse(until) - now) / 1000))));
+    return (
+        <Text role="timer" testID="countdown" {...text} style={[styles.digits, style]}>
+            {`${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}`}
+        </Text>
+    );
+}
+
+const styles = StyleSheet.create({digits: {fontVariant: ['tabular-nums']}});

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {colors, layout} from '../../styles/theme';
+import {formatNumber} from '../../utils/formats';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+
+interface Props {
+    keys: number;
+    label: string;
+    color?: keyof typeof colors;
+}
+
+export function KeyFigure({keys, label, color = 'primary'}: Props): ReactElement {
+    return (
+        <View accessible style={layout.centered}>
+            <View style={layout.line}>
+                <Icon name="key" size={20} color={colors[color]} />
+                <Text variant="figure" color={color}>
+                    {formatNumber(keys)}
+                </Text>
+            </View>
+            <Text variant="subtitle">{label}</Text>
+        </View>
+    );
+}

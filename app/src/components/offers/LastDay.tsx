@@ -1,0 +1,17 @@
+import {taipeiDay} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {formatDay} from '../../utils/formats';
+import {useClock} from '../../utils/useClock';
+import {Badge} from '../Badge';
+import {Text} from '../Text';
+
+export function LastDay({day}: {day: string}): ReactElement {
+    const {t} = useTranslation();
+    return useClock(taipeiDay) === day ? (
+        <Badge tone="warning" icon="clock" title={t('offers.endsToday')} />
+    ) : (
+        <Text variant="subtitle">{t('offers.lastDay', {day: formatDay(day)})}</Text>
+    );
+}

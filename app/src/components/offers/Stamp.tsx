@@ -1,0 +1,74 @@
+import type {RedemptionView} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {colors, layout, radius, spacing} from '../../styles/theme';
+import {inBoth} from '../../utils/bothLanguages';
+import {Button} from '../Button';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {LiveClock} from './Clocks';
+import {useIsSmallPhone} from './looks';
+import {Seal} from './Seal';
+
+interface Props {
+    redemption: RedemptionView;
+    displayName: string;
+    onDone: () => void;
+}
+
+/** A use that has just been confirmed. The running clock tells it from a screenshot. */
+export function Stamp({redemption, displayName, onDone}: Props): ReactElement {
+    const {t} = useTranslation();
+    const small = useIsSmallPhone();
+    const {usedAt, code, title, restaurantName, campaignId, campaignTitle} = redemption;
+    return (
+        <>
+            <ScrollView tabIndex={0} contentContainerStyle={[styles.page, small && styles.smallPage]}>
+                <Seal size={small ? 236 : 330} usedAt={usedAt ?? ''} code={code ?? ''} />
+                <View style={layout.centered}>
+                    <Text variant="caption">{inBoth(words => words('offers.use.now')).join(' ')}</Text>
+                    <LiveClock variant="figure" style={small && styles.smallClock} />
+                </View>
+                <View style={styles.offer}>
+                    <Text header centered variant={small ? 'title' : 'heading'}>
+                        {title}
+                    </Text>
+                    <Text centered variant={small ? 'subtitle' : 'body'} color="muted">
+                        {`${restaurantName} · ${displayName}`}
+                    </Text>
+                </View>
+                {campaignId ? (
+                    <View style={[layout.line, styles.meal, small && styles.smallMeal]}>
+                        <Icon name="hand-holding-heart" size={24} color={colors.success} />
+                        <View style={layout.fill}>
+                            <Text bold color="success">
+                                {t('offers.stamp.meal')}
+                            </Text>
+                            <Text variant="subtitle">{campaignTitle}</Text>
+                        </View>
+                    </View>
+                ) : null}
+            </ScrollView>
+            <Button title={t('common.done')} onPress={onDone} style={small ? styles.smallDone : styles.done} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.l, padding: spacing.m},
+    smallPage: {gap: spacing.s, paddingVertical: spacing.s},
+    smallClock: {fontSize: 38, lineHeight: 44},
+    offer: {alignSelf: 'stretch', gap: spacing.xs},
+    meal: {
+        alignSelf: 'stretch',
+        gap: 12,
+        padding: spacing.m,
+        borderRadius: radius.box,
+        backgroundColor: colors.successTint,
+    },
+    smallMeal: {paddingVertical: spacing.s},
+    done: {margin: spacing.m},
+    smallDone: {marginHorizontal: spacing.m, marginVertical: spacing.s},
+});

@@ -1,0 +1,60 @@
+import type {OfferView} from '@restaurant-discount/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, layout, radius, spacing} from '../../styles/theme';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {KeyFigure} from './KeyFigure';
+import {LastDay} from './LastDay';
+
+interface Props {
+    offer: OfferView;
+    keys: number;
+    /** The member cannot pay. */
+    short: boolean;
+}
+
+/** What an unlock buys and costs. The price comes first, so that long terms never push it out of view. */
+export function UnlockTerms({offer, keys, short}: Props): ReactElement {
+    const {t} = useTranslation();
+    const {title, terms, keyCost, validTo} = offer;
+    return (
+        <View style={styles.terms}>
+            <Text variant="heading">{title}</Text>
+            <View style={[styles.price, short && styles.short]}>
+                {short ? (
+                    <Text variant="title" color="danger" centered>
+                        {t(keys === 0 ? 'offers.unlock.noKeys' : 'offers.unlock.tooFew')}
+                    </Text>
+                ) : (
+                    <View style={styles.figures}>
+                        <KeyFigure keys={keys} label={t('offers.unlock.now')} color="muted" />
+                        <Icon name="arrow-right" color={colors.muted} />
+                        <KeyFigure keys={Math.max(0, keys - keyCost)} label={t('offers.unlock.after')} />
+                    </View>
+                )}
+                <Text centered>{t('offers.unlock.cost', {count: keyCost, keys})}</Text>
+                {short && (
+                    <Text variant="subtitle" centered>
+                        {t('offers.unlock.cardHint')}
+                    </Text>
+                )}
+            </View>
+            <View style={styles.expiry}>
+                <LastDay day={validTo} />
+                <Text variant="subtitle">{t('offers.unlock.noRefund')}</Text>
+            </View>
+            {terms ? <Text>{terms}</Text> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    terms: {gap: 12, paddingHorizontal: spacing.m, paddingTop: spacing.s},
+    price: {gap: spacing.s, padding: 12, borderRadius: radius.box, backgroundColor: colors.primaryTint},
+    short: {backgroundColor: colors.dangerTint},
+    figures: {...layout.wrap, justifyContent: 'space-evenly'},
+    expiry: {gap: 2},
+});

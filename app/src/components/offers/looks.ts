@@ -1,0 +1,12 @@
+import {Platform, StyleSheet, useWindowDimensions} from 'react-native';
+
+/** Every character of a code is as wide as the next, so any six fit where one set does. */
+export const {codeFont} = StyleSheet.create({
+    codeFont: {fontFamily: Platform.select({ios: 'Menlo', android: 'monospace', default: 'Menlo, monospace'})},
+});
+
+/** A phone on which the ticket and the keypad fit together only when drawn tight. */
+export function useIsSmallPhone(): boolean {
+    const {width, height} = useWindowDimensions();
+    return height < 720 || width < 360;
+}

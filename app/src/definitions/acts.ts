@@ -1,0 +1,5 @@
+/** Where a call that changes something stands. `unsure` means that neither it nor any check was answered. */
+export type ActPhase = 'idle' | 'sending' | 'checking' | 'unsure';
+
+/** `lost` means that the server, asked afterwards, had not seen the PIN. */
+export type PinAnswer = 'wrong' | 'lost';

@@ -1,0 +1,151 @@
+import {type RedemptionView, useRules} from '@restaurant-discount/contract';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../../components/Button';
+import {Bilingual} from '../../../components/offers/Bilingual';
+import {Countdown} from '../../../components/offers/Clocks';
+import {useIsSmallPhone} from '../../../components/offers/looks';
+import {UseRecord} from '../../../components/offers/UseRecord';
+import {type Mark, Verdict} from '../../../components/offers/Verdict';
+import {useNavigator} from '../../../navigation/hooks';
+import {forgetOpenUse} from '../../../services/offers/resume';
+import type {Table} from '../../../services/offers/useTable';
+import {useOnline} from '../../../stores/connection';
+import {spacing} from '../../../styles/theme';
+import {inBoth, type Words} from '../../../utils/bothLanguages';
+import {isRefusal} from '../../../utils/failures';
+import {describeFailure} from '../../../utils/failureWords';
+
+interface Notice extends Mark {
+    title: Words;
+    hint?: Words;
+    figure?: ReactNode;
+    next?: 'check' | 'use' | 'useAgain' | 'restaurant';
+}
+
+function endedNotice(redemption: RedemptionView): Notice | undefined {
+    const {state, voidReason, keysPaid} = redemption;
+    const next = redemption.restaurantStatus === 'open' ? 'restaurant' : undefined;
+    switch (state) {
+        case 'used': {
+            const figure = <UseRecord redemption={redemption} />;
+            return {
+                icon: 'history',
+                title: t => t('offers.use.record'),
+                hint: t => t('offers.use.recordHint'),
+                figure,
+                next,
+            };
+        }
+        case 'expired':
+            return {
+                icon: 'calendar-times',
+                title: t => t('offers.use.expired'),
+                hint: t => t('offers.unlock.noRefund'),
+                next,
+            };
+        case 'void': {
+            const hint: Words = t =>
+                `${t(`offers.voidReasons.${voidReason ?? 'offer_withdrawn'}`)} ${t('offers.mine.returned', {count: keysPaid})}`;
+            return {icon: 'ban', title: t => t('offers.use.void'), hint, next};
+        }
+        default:
+            return undefined;
+    }
+}
+
+function heldNotice({failure, timedOut}: Table, {lockedUntil}: RedemptionView): Notice {
+    if (lockedUntil) {
+        const figure = (
+            <Countdown until={lockedUntil} length={useRules.lockSeconds} variant="figure" color="danger" centered />
+        );
+        return {
+            icon: 'lock',
+            tone: 'danger',
+            title: t => t('offers.use.locked'),
+            hint: t => t('offers.use.lockedHint'),
+            figure,
+        };
+    }
+    if (failure !== undefined) {
+        const title: Words = t =>
+            isRefusal(failure, 'unavailable') ? t('offers.use.noPin') : describeFailure(failure, t);
+        return {icon: 'exclamation', tone: 'warning', title, hint: t => t('offers.use.noPinHint'), next: 'useAgain'};
+    }
+    if (timedOut) {
+        const hint: Words = t => t('offers.use.timedOutHint');
+        return {icon: 'hourglass-end', tone: 'warning', title: t => t('offers.use.timedOut'), hint, next: 'useAgain'};
+    }
+    return {
+        icon: 'ticket-alt',
+        tone: 'primary',
+        title: t => t('offers.use.ready'),
+        hint: t => t('offers.use.readyHint'),
+        next: 'use',
+    };
+}
+
+function noticeOf(table: Table, redemption: RedemptionView): Notice {
+    switch (table.phase) {
+        case 'sending':
+            return {title: t => t('offers.use.starting')};
+        case 'checking':
+            return {title: t => t('offers.act.checking')};
+        case 'unsure':
+            return {
+                icon: 'question',
+                tone: 'warning',
+                title: t => t('offers.act.unsure'),
+                hint: t => t('offers.use.unsureHint'),
+                next: 'check',
+            };
+        case 'idle':
+            return endedNotice(redemption) ?? heldNotice(table, redemption);
+    }
+}
+
+/** Every state of Use Offer that has no keypad, with the way on from it. */
+export function UseNotice({table, redemption}: {table: Table; redemption: RedemptionView}): ReactElement {
+    const {t} = useTranslation();
+    const navigator = useNavigator();
+    const online = useOnline();
+    const small = useIsSmallPhone();
+    const {title, hint, figure, next, ...mark} = noticeOf(table, redemption);
+
+    function showRestaurant(): void {
+        forgetOpenUse();
+        void navigator.open('Restaurants/Detail', {
+            restaurantId: redemption.restaurantId,
+            name: redemption.restaurantName,
+        });
+    }
+
+    return (
+        <View style={[styles.notice, !small && styles.roomy]}>
+            <Verdict {...mark} size={small ? 36 : 56}>
+                <Bilingual words={title} variant={small ? 'body' : 'title'} bold />
+                {figure}
+                {hint && <Bilingual words={hint} variant={small ? 'caption' : 'subtitle'} />}
+            </Verdict>
+            {next === 'check' && (
+                <Button title={inBoth(words => words('offers.act.checkAgain')).join(' ')} onPress={table.checkAgain} />
+            )}
+            {(next === 'use' || next === 'useAgain') && (
+                <Button
+                    tone="success"
+                    title={online ? t(next === 'use' ? 'offers.buttons.use' : 'offers.use.again') : t('offers.connect')}
+                    disabled={!online}
+                    onPress={table.start}
+                />
+            )}
+            {next === 'restaurant' && <Button compact title={t('offers.use.restaurant')} onPress={showRestaurant} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: {justifyContent: 'center', minHeight: 260, gap: spacing.s, paddingHorizontal: spacing.s},
+    roomy: {minHeight: 342, gap: spacing.l, paddingHorizontal: 0},
+});

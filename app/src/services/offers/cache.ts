@@ -1,0 +1,78 @@
+import {
+    type Page,
+    redemptionSegments,
+    type RedemptionView,
+    type RestaurantDetail,
+    routes,
+} from '@restaurant-discount/contract';
+import type {InfiniteData, QueryKey} from '@tanstack/react-query';
+
+import {queryClient} from '../queries/client';
+import {keyOf, pagedKeyOf} from '../queries/keys';
+import {restoreQuery} from '../queries/persistence';
+import {isHeld, noWindow, segmentOf} from './settle';
+
+/** Changes a saved reply, which keeps its age. A read under way is dropped: it may be older than the change. */
+function amend<Data>(queryKey: QueryKey, change: (known: Data) => Data): void {
+    restoreQuery(queryClient, queryKey);
+    const {data, dataUpdatedAt} = queryClient.getQueryState<Data>(queryKey) ?? {};
+    if (data !== undefined) {
+        void queryClient.cancelQueries({queryKey, exact: true});
+        queryClient.setQueryData<unknown>(queryKey, change(data), {updatedAt: dataUpdatedAt});
+    }
+}
+
+export function amendRestaurant(id: string, change: (known: RestaurantDetail) => RestaurantDetail): void {
+    amend(keyOf(routes.restaurant, {params: {id}}), change);
+}
+
+/** A list after news of a redemption. Its lock and tries are the member's at that restaurant, so others share them. */
+function withNews(items: RedemptionView[], news: RedemptionView, belongs: boolean): RedemptionView[] {
+    const {id, restaurantId, lockedUntil, triesLeft} = news;
+    return items.flatMap(item => {
+        if (item.id === id) {
+            return belongs ? [news] : [];
+        }
+        if (item.restaurantId !== restaurantId || !isHeld(item) || !isHeld(news)) {
+            return [item];
+        }
+        return [{...item, lockedUntil, triesLeft, ...(lockedUntil && {...noWindow, state: 'unlocked' as const})}];
+    });
+}
+
+function amendPages(pages: Page<RedemptionView>[], news: RedemptionView, belongs: boolean): Page<RedemptionView>[] {
+    const isNew = belongs && !pages.some(page => page.items.some(({id}) => id === news.id));
+    return pages.map((page, index) => ({
+        ...page,
+        items: withNews(isNew && index === 0 ? [news, ...page.items] : page.items, news, belongs),
+    }));
+}
+
+/** Saves one redemption for Use Offer. What has ended never comes back, so an older copy cannot revive it. */
+export function keepRedemption(redemption: RedemptionView): RedemptionView {
+    const queryKey = keyOf(routes.redemption, {params: {id: redemption.id}});
+    restoreQuery(queryClient, queryKey);
+    const known = queryClient.getQueryData<RedemptionView>(queryKey);
+    if (known && isHeld(redemption) && (known.state === 'used' || known.state === 'void')) {
+        return known;
+    }
+    void queryClient.cancelQueries({queryKey});
+    queryClient.setQueryData(queryKey, redemption);
+    return redemption;
+}
+
+/** Writes the server's word on a redemption into every saved copy, so that all are right if the signal now drops. */
+export function noteRedemption(told: RedemptionView): RedemptionView {
+    const news = keepRedemption(told);
+    for (const segment of redemptionSegments) {
+        amend<InfiniteData<Page<RedemptionView>>>(pagedKeyOf(routes.myRedemptions, {query: {segment}}), known => ({
+            ...known,
+            pages: amendPages(known.pages, news, segmentOf[news.state] === segment),
+        }));
+    }
+    amendRestaurant(news.restaurantId, known => ({
+        ...known,
+        held: withNews([news, ...known.held.filter(({id}) => id !== news.id)], news, isHeld(news)),
+    }));
+    return news;
+}

@@ -32,12 +32,15 @@ export function Photo({
     iconColor = colors.faint,
     label,
 }: Props): ReactElement {
-    const source = useMemo(() => (url ? photoSource(url, size, restricted) : undefined), [url, size, restricted]);
+    const {uri, headers} = url ? photoSource(url, size, restricted) : {};
+    const authorization = headers?.authorization;
+    // A refreshed token makes a new source, so a photo that was refused the old one loads after all.
+    const source = useMemo(() => uri && {uri, ...(authorization && {headers: {authorization}})}, [uri, authorization]);
     const access = label ? ({accessible: true, role: 'img', 'aria-label': label} as const) : {'aria-hidden': true};
     return (
         <View {...access} style={[styles.frame, layout.centered, style]}>
             <Icon name={icon} size={size === 'small' ? 22 : 44} color={iconColor} />
-            {source && (
+            {source ? (
                 <Image
                     source={source}
                     accessibilityLabel=""
@@ -47,7 +50,7 @@ export function Photo({
                     transition={120}
                     style={StyleSheet.absoluteFill}
                 />
-            )}
+            ) : null}
         </View>
     );
 }

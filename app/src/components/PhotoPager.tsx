@@ -1,4 +1,5 @@
 import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle} from 'react-native';
 
 import {layout} from '../styles/theme';
@@ -8,7 +9,8 @@ interface Props {
     /** The page in view. Changing it turns the pager. */
     index: number;
     onTurn: (index: number) => void;
-    renderPage: (url: string, index: number) => ReactNode;
+    /** A weak signal goes to the photo in view and the next, so later pages get no `url` yet. */
+    renderPage: (url: string | undefined, index: number) => ReactNode;
     /** Gives it its height. */
     style: StyleProp<ViewStyle>;
     locked?: boolean;
@@ -16,6 +18,7 @@ interface Props {
 
 /** Photos side by side, one in view, turned by a swipe. */
 export function PhotoPager({urls, index, onTurn, renderPage, style, locked = false}: Props): ReactElement {
+    const {t} = useTranslation();
     const window = useWindowDimensions();
     const [width, setWidth] = useState(window.width);
     const scroller = useRef<ScrollView>(null);
@@ -28,6 +31,7 @@ export function PhotoPager({urls, index, onTurn, renderPage, style, locked = fal
         }
     });
     return (
+        // A screen that is covered may be laid out with no width.
         <View
             style={style}
             onLayout={({nativeEvent}) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
@@ -37,6 +41,8 @@ export function PhotoPager({urls, index, onTurn, renderPage, style, locked = fal
                 pagingEnabled
                 tabIndex={0}
                 testID="photo-pager"
+                role="group"
+                aria-label={t('detail.photos')}
                 scrollEnabled={!locked}
                 showsHorizontalScrollIndicator={false}
                 scrollEventThrottle={32}
@@ -53,8 +59,8 @@ export function PhotoPager({urls, index, onTurn, renderPage, style, locked = fal
                     }
                 }}>
                 {urls.map((url, page) => (
-                    <View key={url} style={[styles.page, {width}]}>
-                        {renderPage(url, page)}
+                    <View key={`${page} ${url}`} style={[styles.page, {width}]}>
+                        {renderPage(page <= index + 1 ? url : undefined, page)}
                     </View>
                 ))}
             </ScrollView>

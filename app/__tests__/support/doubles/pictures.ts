@@ -1,8 +1,8 @@
 import {onNewPhone} from '../phone';
 
-/** `paths` are the files that the diner picks next. With none, they cancel. */
+/** `paths` are the files that the diner picks next. With none, they cancel. `options` are the last ones given. */
 export const picker = {};
-onNewPhone(() => Object.assign(picker, {paths: []}));
+onNewPhone(() => Object.assign(picker, {paths: [], errorCode: undefined, options: undefined}));
 
 const mockPicker = picker;
 
@@ -10,7 +10,11 @@ jest.mock('react-native-image-picker', () => {
     const {statSync} = require('node:fs');
     const {basename} = require('node:path');
     const {pathToFileURL} = require('node:url');
-    async function pick() {
+    async function pick(options) {
+        mockPicker.options = options;
+        if (mockPicker.errorCode) {
+            return {errorCode: mockPicker.errorCode};
+        }
         const assets = mockPicker.paths.splice(0).map(path => ({
             uri: pathToFileURL(path).href,
             fileName: basename(path),

@@ -47,7 +47,7 @@ export const reviews = {
         gone: 'This review is not available',
         goneHelp: 'It was deleted or hidden, or you blocked its author.',
     },
-    gallery: {title: 'Photos', photo: 'Photo {{number}} of {{total}}', show: 'Show photo {{number}}'},
+    gallery: {show: 'Show photo {{number}}'},
     mine: {
         title: 'My reviews',
         none: 'You have not written a review yet',

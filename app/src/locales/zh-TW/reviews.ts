@@ -47,7 +47,7 @@ export const reviews: Translation<typeof english> = {
         gone: '無法查看這則評論',
         goneHelp: '評論已刪除或隱藏，或是你封鎖了作者。',
     },
-    gallery: {title: '照片', photo: '第 {{number}} 張照片，共 {{total}} 張', show: '顯示第 {{number}} 張照片'},
+    gallery: {show: '顯示第 {{number}} 張照片'},
     mine: {
         title: '我的評論',
         none: '你還沒有寫過評論',

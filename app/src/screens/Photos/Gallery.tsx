@@ -43,7 +43,7 @@ export default function GalleryScreen({urls, index: first = 0, restricted}: Prop
                             size="large"
                             fit="contain"
                             restricted={restricted}
-                            label={t('reviews.gallery.photo', {number: page + 1, total: urls.length})}
+                            label={t('detail.photo', {number: page + 1, total: urls.length})}
                             style={styles.stage}
                         />
                     </Zoomable>

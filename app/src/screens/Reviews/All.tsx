@@ -81,6 +81,7 @@ export default function AllReviewsScreen({restaurantId, foodNotes}: PropsOf<'Rev
     return (
         <LoadedList
             source={{...reviews, reload: () => Promise.all([reviews.reload(), reload()]).then(() => {})}}
+            testID="reviews"
             ListHeaderComponent={header}
             keyExtractor={review => review.id}
             renderItem={({item}) => (

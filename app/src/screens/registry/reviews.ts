@@ -14,7 +14,7 @@ export const reviewScreens: Registry<ReviewScreens> = {
     'Reviews/Report': {opens: 'modal', title: 'reviews.report.title', load: () => require('../Reviews/Report').default},
     'Photos/Gallery': {
         opens: 'fullScreen',
-        title: 'reviews.gallery.title',
+        title: 'detail.photos',
         load: () => require('../Photos/Gallery').default,
     },
     'Admin/Reviews': {opens: 'push', title: 'reviews.queue.title', load: () => require('../Admin/Reviews').default},

@@ -7,6 +7,7 @@ import {ownRefreshToken} from '../../app/__tests__/support/ownRefreshToken';
 import {World} from '../../server/__tests__/support/client';
 import {spawnStandin} from '../../server/__tests__/support/spawn';
 import {App, phoneSize} from './App';
+import {scaleText} from './largeText';
 
 export {password, storePin} from '../../server/__tests__/support/client';
 
@@ -42,8 +43,8 @@ export function withBrowser(startServer = spawnStandin) {
     });
     afterAll(() => Promise.all([browser?.close(), server?.stop()]));
 
-    /** `as` is a member or admin from the World. Other options go to Playwright's `newContext`. */
-    async function launchApp({as = undefined, language = 'en', ...options} = {}) {
+    /** `as` is a member or admin from the World, and `fontScale: 2` is 200% text. The rest go to `newContext`. */
+    async function launchApp({as = undefined, language = 'en', fontScale = 1, ...options} = {}) {
         const localStorage = as
             ? [
                   {name: 'member/member', value: JSON.stringify(await as.call('me'))},
@@ -57,6 +58,9 @@ export function withBrowser(startServer = spawnStandin) {
             ...options,
         });
         context.setDefaultTimeout(20_000);
+        if (fontScale !== 1) {
+            await scaleText(context, fontScale);
+        }
         const app = new App(await context.newPage(), world.url);
         apps.push(app);
         await app.launch();

@@ -17,11 +17,11 @@ installSystem();
 let rendered;
 
 /** Call it once in a file. It starts a stand-in, gives each test a new phone, and returns the stand-in's World. */
-export function withStandin() {
+export function withStandin(serverEnv = {}) {
     const world = new World('');
     let server;
     beforeAll(async () => {
-        server = await spawnStandin();
+        server = await spawnStandin([], serverEnv);
         Object.assign(world, server);
     });
     beforeEach(async () => {

@@ -4,6 +4,7 @@ import {AccessibilityInfo, Platform, Pressable, StyleSheet, View} from 'react-na
 import {colors, layout, spacing, touchTarget} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useLargeText} from './useLargeText';
 
 const tones = {
     info: {ink: 'white', icon: 'info-circle'},
@@ -21,6 +22,7 @@ interface Props {
 
 export function Banner({message, tone = 'info', icon, action}: Props): ReactElement {
     const {ink} = tones[tone];
+    const stacked = useLargeText();
     const urgent = tone === 'danger';
     useEffect(() => {
         // iOS has no live regions.
@@ -30,21 +32,26 @@ export function Banner({message, tone = 'info', icon, action}: Props): ReactElem
     }, [urgent, message]);
 
     return (
-        <View style={[layout.line, styles.banner, {backgroundColor: colors[tone]}]}>
-            <Icon name={icon ?? tones[tone].icon} size={15} color={colors[ink]} />
+        <View style={[!stacked && layout.line, styles.banner, {backgroundColor: colors[tone]}]}>
+            {!stacked && <Icon name={icon ?? tones[tone].icon} size={15} color={colors[ink]} />}
             <Text
                 variant="subtitle"
                 color={ink}
                 role={urgent ? 'alert' : undefined}
                 aria-live="polite"
-                style={styles.message}>
+                style={[styles.message, !stacked && layout.fill]}>
                 {message}
             </Text>
             {action && (
                 <Pressable
                     role="button"
                     onPress={() => action.onPress()}
-                    style={({pressed}) => [styles.action, layout.centered, pressed && layout.dimmed]}>
+                    style={({pressed}) => [
+                        styles.action,
+                        !stacked && styles.beside,
+                        layout.centered,
+                        pressed && layout.dimmed,
+                    ]}>
                     <Text variant="subtitle" color={ink} bold style={styles.actionLabel}>
                         {action.label}
                     </Text>
@@ -56,7 +63,8 @@ export function Banner({message, tone = 'info', icon, action}: Props): ReactElem
 
 const styles = StyleSheet.create({
     banner: {paddingHorizontal: spacing.m},
-    message: {flex: 1, paddingVertical: 10, fontWeight: '500'},
-    action: {minHeight: touchTarget, minWidth: touchTarget, maxWidth: '40%'},
+    message: {paddingVertical: 10, fontWeight: '500'},
+    action: {minHeight: touchTarget, minWidth: touchTarget},
+    beside: {maxWidth: '40%'},
     actionLabel: {textDecorationLine: 'underline'},
 });

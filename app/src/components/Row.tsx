@@ -5,6 +5,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {colors, layout, spacing} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useLargeText} from './useLargeText';
 
 interface Props {
     title: string;
@@ -31,6 +32,7 @@ interface Props {
 
 export function Row(props: Props): ReactElement {
     const {title, subtitle, icon, value, onPress, danger, disabled, chevron = Boolean(onPress) && !danger} = props;
+    const largeText = useLargeText();
     const tint = danger ? 'danger' : 'primary';
     const content = (
         <ListItem bottomDivider containerStyle={styles.row} testID={onPress ? undefined : props.testID}>
@@ -48,9 +50,10 @@ export function Row(props: Props): ReactElement {
                         {title}
                     </Text>
                     {subtitle ? <Text variant="subtitle">{subtitle}</Text> : null}
+                    {value && largeText ? <Text color="muted">{value}</Text> : null}
                     {props.children}
                 </View>
-                {value ? (
+                {value && !largeText ? (
                     <Text color="muted" style={styles.value}>
                         {value}
                     </Text>

@@ -7,7 +7,7 @@ import {Text} from './Text';
 /** With no title, it is a grey gap between groups of rows. */
 export function SectionHeader({title, detail}: {title?: string; detail?: string}): ReactElement {
     return (
-        <View style={[layout.line, styles.header]}>
+        <View style={[layout.wrap, styles.header]}>
             {title ? (
                 <Text header bold>
                     {title}
@@ -21,6 +21,7 @@ export function SectionHeader({title, detail}: {title?: string; detail?: string}
 const styles = StyleSheet.create({
     header: {
         justifyContent: 'space-between',
+        rowGap: 0,
         paddingHorizontal: spacing.m,
         paddingVertical: spacing.s,
         backgroundColor: colors.section,

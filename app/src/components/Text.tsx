@@ -15,11 +15,14 @@ interface Props extends TextProps {
 /** The top bar's title is the first level. */
 const headerProps = {role: 'heading', 'aria-level': 2} as const;
 
+/** Text that is large already grows less, or one word would not fit a line. */
+const growthLimits: Partial<Record<keyof typeof typography, number>> = {figure: 1.2, heading: 1.6};
+
 export function Text({variant = 'body', color, bold, centered, header, style, ...rest}: Props): ReactElement {
     return (
         <NativeText
             {...((header ?? variant === 'heading') && headerProps)}
-            maxFontSizeMultiplier={variant === 'figure' ? 1.2 : undefined}
+            maxFontSizeMultiplier={growthLimits[variant]}
             {...rest}
             style={[
                 styles.text,

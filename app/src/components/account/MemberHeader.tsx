@@ -8,6 +8,7 @@ import {formatNumber} from '../../utils/formats';
 import {Avatar} from '../Avatar';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
+import {useLargeText} from '../useLargeText';
 
 interface FigureProps {
     icon: IconName;
@@ -39,20 +40,22 @@ function Figure({icon, color, title, count, unit, chevron}: FigureProps): ReactE
 /** Who is signed in, with their keys and meals set large. */
 export function MemberHeader({member, onKeys}: {member: MemberView; onKeys: () => void}): ReactElement {
     const {t} = useTranslation();
+    const stacked = useLargeText();
+    const share = !stacked && layout.fill;
     return (
         <View style={[layout.block, layout.divided]}>
-            <View style={[layout.line, styles.person]}>
+            <View style={[!stacked && layout.line, styles.person]}>
                 <Avatar name={member.displayName} size={64} />
-                <View style={layout.fill}>
+                <View style={share}>
                     <Text variant="heading">{member.displayName}</Text>
                     <Text variant="subtitle">{member.email}</Text>
                 </View>
             </View>
-            <View style={[layout.wrap, styles.figures]}>
+            <View style={[!stacked && layout.line, styles.figures]}>
                 <Pressable
                     role="button"
                     onPress={() => onKeys()}
-                    style={({pressed}) => [styles.tile, styles.keys, pressed && layout.dimmed]}>
+                    style={({pressed}) => [share, styles.tile, styles.keys, pressed && layout.dimmed]}>
                     <Figure
                         icon="key"
                         color="primary"
@@ -62,7 +65,7 @@ export function MemberHeader({member, onKeys}: {member: MemberView; onKeys: () =
                         chevron
                     />
                 </Pressable>
-                <View accessible style={[styles.tile, styles.meals]}>
+                <View accessible style={[share, styles.tile, styles.meals]}>
                     <Figure
                         icon="heart"
                         color="success"
@@ -78,8 +81,8 @@ export function MemberHeader({member, onKeys}: {member: MemberView; onKeys: () =
 
 const styles = StyleSheet.create({
     person: {gap: spacing.m, paddingVertical: spacing.xs},
-    figures: {alignItems: 'stretch'},
-    tile: {flexGrow: 1, minWidth: '42%', maxWidth: '100%', padding: 12, paddingBottom: 6, borderRadius: radius.box},
+    figures: {alignItems: 'stretch', gap: spacing.s},
+    tile: {padding: 12, paddingBottom: 6, borderRadius: radius.box},
     caption: {flexGrow: 1},
     keys: {backgroundColor: colors.primaryTint},
     meals: {backgroundColor: colors.successTint},

@@ -4,6 +4,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {colors, layout, radius, spacing} from '../../styles/theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
+import {useLargeText} from '../useLargeText';
 
 export interface Action {
     icon: IconName;
@@ -13,6 +14,7 @@ export interface Action {
 
 /** Buttons that share a line, and wrap when the text is large. */
 export function ActionBar({actions}: {actions: Action[]}): ReactElement {
+    const largeText = useLargeText();
     return (
         <View style={[layout.wrap, styles.bar]}>
             {actions.map(({icon, title, onPress}) => (
@@ -20,9 +22,14 @@ export function ActionBar({actions}: {actions: Action[]}): ReactElement {
                     key={icon}
                     role="button"
                     onPress={() => onPress()}
-                    style={({pressed}) => [styles.action, layout.centered, pressed && layout.dimmed]}>
+                    style={({pressed}) => [
+                        styles.action,
+                        !largeText && layout.fill,
+                        layout.centered,
+                        pressed && layout.dimmed,
+                    ]}>
                     <Icon name={icon} size={16} color={colors.primary} />
-                    <Text variant="subtitle" color="primary" bold>
+                    <Text variant="subtitle" color="primary" bold centered>
                         {title}
                     </Text>
                 </Pressable>
@@ -35,9 +42,10 @@ const styles = StyleSheet.create({
     bar: {paddingHorizontal: spacing.m, paddingBottom: spacing.m},
     action: {
         flexGrow: 1,
-        minWidth: '30%',
         gap: 2,
-        padding: spacing.s,
+        paddingHorizontal: spacing.xs,
+        paddingVertical: spacing.s,
+        minWidth: '30%',
         borderRadius: radius.box,
         backgroundColor: colors.primaryTint,
     },

@@ -57,6 +57,7 @@ export function RestaurantHeader({restaurant, language, fictional, onKind}: Prop
                     </Text>
                 </View>
                 <Text variant="subtitle">{placeName(language, restaurant.city, restaurant.district)}</Text>
+                {fictional && <Text variant="caption">{t('detail.demo')}</Text>}
                 <View style={[layout.wrap, styles.facts]}>
                     {[...new Set([category, ...restaurant.extraCategories])].map(kind => (
                         <Chip
@@ -69,7 +70,6 @@ export function RestaurantHeader({restaurant, language, fictional, onKind}: Prop
                         />
                     ))}
                 </View>
-                {fictional && <Text variant="caption">{t('detail.demo')}</Text>}
             </View>
         </>
     );

@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {layout, spacing} from '../../styles/theme';
 import {Text} from '../Text';
+import {useLargeText} from '../useLargeText';
 
 interface Props {
     label: string;
@@ -18,8 +19,8 @@ interface Props {
 
 /** The label on the left, the control on the right and the error underneath. With large text they stack. */
 export function FieldRow({label, error, hint, place = 'beside', focused, aside, children}: Props): ReactElement {
-    const {fontScale} = useWindowDimensions();
-    const stacked = place === 'below' || (place === 'beside' && fontScale > 1.3);
+    const largeText = useLargeText();
+    const stacked = place === 'below' || (place === 'beside' && largeText);
     const labelStyle = place === 'end' ? layout.fill : styles.label;
     const note = error ?? hint;
     const title = (

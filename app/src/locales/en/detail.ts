@@ -17,6 +17,5 @@ export const detail = {
     hours: 'Opening hours',
     noHours: 'Not listed. Check with the restaurant.',
     phone: 'Phone',
-    callNumber: 'Call {{number}}',
     linkFailed: 'No app on this phone could open this',
 };

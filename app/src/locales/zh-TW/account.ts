@@ -33,7 +33,7 @@ export const account: Translation<typeof english> = {
         submit: '設定密碼並登入',
     },
     card: {title: '啟用會員卡'},
-    name: {title: '顯示名稱', lead: '會顯示在你的評論上，使用優惠時店員也會看到。'},
+    name: {title: '顯示名稱', lead: '會顯示在評論和使用優惠的畫面上。'},
     changePassword: {
         title: '變更密碼',
         current: '目前的密碼',

@@ -19,6 +19,5 @@ export const detail: Translation<typeof english> = {
     hours: '營業時間',
     noHours: '未提供，請洽詢店家。',
     phone: '電話',
-    callNumber: '撥打 {{number}}',
     linkFailed: '這支手機沒有可以開啟的 App',
 };

@@ -37,6 +37,7 @@ export function readPhoneNumbers(field: string | null): PhoneNumber[] {
     const text = (field ?? '')
         .normalize('NFKC')
         .replace(/[‐-―−]/g, '-')
+        .replace(/\(0\)/g, '')
         .replace(gapPattern, '$1/');
     const numbers = new Map<string, PhoneNumber>();
     let first = '';

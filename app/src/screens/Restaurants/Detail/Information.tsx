@@ -25,7 +25,6 @@ export function Information({restaurant}: {restaurant: RestaurantView}): ReactEl
                     icon="phone-alt"
                     title={t('detail.phone')}
                     subtitle={shown}
-                    label={t('detail.callNumber', {number: shown})}
                     onPress={() => openLink(link, shown)}
                 />
             ))}

@@ -14,26 +14,29 @@ import {layout, spacing} from '../../styles/theme';
 import {counted} from '../../utils/listingWords';
 import {Chip} from '../Chip';
 import {Icon} from '../Icon';
+import {PhotoCarousel} from '../PhotoCarousel';
 import {Stars} from '../Stars';
 import {Text} from '../Text';
-import {PhotoCarousel} from './PhotoCarousel';
+
+export const carouselHeight = 220;
 
 interface Props {
     restaurant: RestaurantView;
     language: Language;
     /** The restaurant is demo data. */
     fictional: boolean;
+    onPhoto: (index: number) => void;
     onKind: (kind: Category) => void;
 }
 
-export function RestaurantHeader({restaurant, language, fictional, onKind}: Props): ReactElement {
+export function RestaurantHeader({restaurant, language, fictional, onPhoto, onKind}: Props): ReactElement {
     const {t} = useTranslation();
     const {category, photoUrls, ratingAvg} = restaurant;
     const look = kindLooks[category];
     return (
         <>
             {photoUrls.length > 0 ? (
-                <PhotoCarousel urls={photoUrls} />
+                <PhotoCarousel urls={photoUrls} style={styles.photos} onPress={onPhoto} />
             ) : (
                 <View style={[styles.noPhoto, layout.centered, {backgroundColor: look.tint}]}>
                     <Icon name={look.icon} size={44} color={look.color} />
@@ -76,6 +79,7 @@ export function RestaurantHeader({restaurant, language, fictional, onKind}: Prop
 }
 
 const styles = StyleSheet.create({
+    photos: {height: carouselHeight},
     noPhoto: {height: 120},
     texts: {gap: spacing.xs, paddingHorizontal: spacing.m, paddingTop: 12, paddingBottom: spacing.s},
     facts: {rowGap: 0},

@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../components/Banner';
-import {carouselHeight} from '../../components/detail/PhotoCarousel';
-import {RestaurantHeader} from '../../components/detail/RestaurantHeader';
+import {carouselHeight, RestaurantHeader} from '../../components/detail/RestaurantHeader';
 import {LoadedScreen} from '../../components/loading/LoadedScreen';
 import {SkeletonRows} from '../../components/loading/SkeletonRows';
 import type {PropsOf} from '../../navigation/definitions';
@@ -41,6 +40,7 @@ export default function DetailScreen({restaurantId, name}: PropsOf<'Restaurants/
                         restaurant={restaurant}
                         language={language}
                         fictional={operator?.demo ?? false}
+                        onPhoto={index => navigator.open('Photos/Gallery', {urls: restaurant.photoUrls, index})}
                         onKind={showKind}
                     />
                     <Actions restaurant={restaurant} />

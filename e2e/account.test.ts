@@ -1,0 +1,85 @@
+import {password, withBrowser} from './support/browser';
+
+const {world, launchApp} = withBrowser();
+const newPassword = 'a better password';
+
+async function openProfile(options = {}) {
+    const app = await launchApp(options);
+    await app.openTab('profile');
+    return app;
+}
+
+test('on a fresh install, a new member has 3 keys and My Offers is empty', async () => {
+    const app = await openProfile();
+    await app.tap('Sign in or register');
+    await app.tap('Create an account');
+    await app.type('Display name', '王小明');
+    await app.type('E-mail', 'fresh@example.com');
+    await app.type('Password', password);
+    await app.tap('Create account');
+    await app.see('3 keys');
+    await app.openTab('offers');
+    await app.see('Unlock an offer to see it here.');
+});
+
+test('a member changes their name and password, signs out, and gets back in with a reset code', async () => {
+    const diner = await world.member();
+    const {email} = diner.member;
+    await world.campaign();
+    const app = await openProfile({as: diner});
+    await app.see('0 of 1,000 meals');
+    await app.tap('Display name');
+    await app.type('Display name', 'Mei Lin');
+    await app.expectAccessible();
+    await app.tap('Save');
+    await app.see('Mei Lin');
+
+    await app.tap('Change password');
+    await app.type('Current password', password);
+    await app.type('New password', newPassword);
+    await app.expectAccessible();
+    await app.tap('Save');
+    expect(await app.answerAlert('OK')).toContain('Password changed');
+
+    await app.tap('Sign out');
+    await app.answerAlert('Sign out');
+    await app.tap('Sign in or register');
+    expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toContain(email);
+    const {code} = await (await world.admin()).call('issueResetCode', {body: {email}});
+    await app.type('E-mail', email);
+    await app.tap('Forgot your password?');
+    await app.type('Reset code', code);
+    await app.type('New password', password);
+    await app.expectAccessible();
+    await app.tap('Set password and sign in');
+    await app.see('Mei Lin');
+});
+
+test('deleting says what is lost, and ends with a clear word and an empty phone though its reply is lost', async () => {
+    const diner = await world.member();
+    const {email} = diner.member;
+    const app = await openProfile({as: diner});
+    await app.tap('Delete account');
+    await app.page.getByRole('alertdialog').waitFor();
+    await world.fault('/me', 'drop');
+    expect(await app.answerAlert('Delete')).toContain('You will lose 3 keys.');
+    await app.page.getByText('Your account was deleted').waitFor();
+    await app.answerAlert('OK');
+    await app.see('Sign in or register');
+    expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toContain(email);
+    expect(await world.guest.refusal('login', {body: {email, password}})).toBe('bad_credentials');
+});
+
+test('with 200% text on the smallest phone, nothing on Profile runs off the side', async () => {
+    const as = await world.member({displayName: 'Alexandria Featherstone 王小明'});
+    const app = await openProfile({as, fontScale: 2, viewport: {width: 320, height: 568}});
+    const sizeOf = text => app.text(text).evaluate(element => element.computedStyleMap().get('font-size').value);
+    expect(await sizeOf('Sign out')).toBe(32);
+    expect(await sizeOf('3 keys')).toBeCloseTo(48 * 1.2);
+    const outside = await app.screen
+        .locator('[dir=auto]')
+        .evaluateAll(texts =>
+            texts.filter(text => text.getBoundingClientRect().right > 320).map(text => text.innerText),
+        );
+    expect(outside).toEqual([]);
+});

@@ -5,6 +5,9 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {migrations} from '../src/migrations';
+import {keepHouse} from '../src/services/housekeeping';
+import {openMemoryContext} from '../src/utils/openContext';
+import {readSettings} from '../src/utils/settings';
 import {Client, password} from './support/client';
 import {createDatabase, describeOnPostgres, query} from './support/postgres';
 import {runCommand, spawnServer} from './support/spawn';
@@ -95,9 +98,19 @@ describe('a data folder', () => {
 it.each([
     [{DATABASE_URL: 'postgres://127.0.0.1/none'}, 'SERVER_SECRET is required'],
     [{SERVER_SECRET: 'short'}, 'SERVER_SECRET must have at least 32 characters'],
+    [{TRUST_PROXY: 'true'}, 'TRUST_PROXY must list addresses'],
     [{PRIVACY_URL: 'example.com'}, 'PRIVACY_URL must be an https link'],
 ])('refuses to start with %j', async (env, message) => {
     expect(await runCommand(['serve'], env)).toEqual({exitCode: 1, output: expect.stringContaining(message)});
+});
+
+it("frees the embedded database's write-ahead log when it keeps house", async () => {
+    const ctx = await openMemoryContext(readSettings({}));
+    const [{written}] = await ctx.db.rows('SELECT pg_current_wal_insert_lsn() AS written');
+    await keepHouse(ctx);
+    const rows = await ctx.db.rows('SELECT redo_lsn >= $1 AS freed FROM pg_control_checkpoint()', [written]);
+    await ctx.db.close();
+    expect(rows).toEqual([{freed: true}]);
 });
 
 describeOnPostgres('several instances on one PostgreSQL', () => {

@@ -1,6 +1,7 @@
-import {tryLock} from 'fs-native-extensions';
-import {closeSync, existsSync, mkdirSync, openSync, readFileSync, writeFileSync} from 'node:fs';
+import {closeSync, existsSync, mkdirSync, openSync, readFileSync, renameSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+
+import {tryLock} from 'fs-native-extensions';
 
 import {OperatorError} from './refusals';
 
@@ -27,7 +28,9 @@ export function claimDataFolder(folder: string): DataFolder {
         keptSecret(make) {
             const file = path.join(folder, 'secret');
             if (!existsSync(file)) {
-                writeFileSync(file, make(), {mode: 0o600, flush: true});
+                // Renamed into place, so that a kill cannot leave an empty secret.
+                writeFileSync(`${file}.draft`, make(), {mode: 0o600, flush: true});
+                renameSync(`${file}.draft`, file);
             }
             return readFileSync(file, 'utf8').trim();
         },

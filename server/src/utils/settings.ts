@@ -1,3 +1,5 @@
+import {isIP} from 'node:net';
+
 import {isHttpsLink} from '@restaurant-discount/contract';
 import * as v from 'valibot';
 
@@ -8,6 +10,9 @@ const onOrOff = v.pipe(
     v.transform(word => word === 'on'),
 );
 
+const listsAddresses = (text: string): boolean =>
+    text.split(',').every(item => isIP(item.trim().replace(/\/\d+$/, '')));
+
 const environment = v.object({
     DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
     DATABASE_POOL_SIZE: v.optional(
@@ -15,7 +20,9 @@ const environment = v.object({
         '10',
     ),
     SERVER_SECRET: v.optional(v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters'))),
-    TRUST_PROXY: v.optional(v.string()),
+    TRUST_PROXY: v.optional(
+        v.pipe(v.string(), v.check(listsAddresses, 'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8')),
+    ),
     RATE_LIMITS: v.optional(onOrOff, 'on'),
     LOG_LEVEL: v.optional(
         v.picklist(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'),

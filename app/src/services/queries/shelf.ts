@@ -1,7 +1,7 @@
 import {openStorage} from '../../utils/openStorage';
 import {readJson, writeJson} from '../../utils/storage';
 
-/** Raise this when a stored reply changes shape: what older versions stored is then dropped. */
+/** A release that changes a stored reply raises this, and must migrate the formats before it. Any other is dropped. */
 const format = 1;
 
 interface Index {

@@ -1,0 +1,126 @@
+import {
+    answerAlert,
+    appModule,
+    arriveAt,
+    fireEvent,
+    gone,
+    launchApp,
+    phone,
+    screen,
+    see,
+    setOnline,
+    storedText,
+    tap,
+    type,
+    waitFor,
+    withStandin,
+} from '../support/app';
+import {post} from './arrange';
+import {fill, openDetail, openedText, openWrite, savedReview, words} from './steps';
+
+const world = withStandin();
+
+const newer = '後來在另一支手機改寫過的評論。';
+
+async function startDraft() {
+    const [diner, restaurant] = [await world.member(), await world.restaurant()];
+    await launchApp({as: diner});
+    await openWrite(restaurant);
+    await fill(3, words);
+    await waitFor(() => expect(storedText()).toContain(words));
+    return {diner, restaurant};
+}
+
+async function cancel(answer) {
+    fireEvent.press(await screen.findByText('Cancel'));
+    await answerAlert(answer);
+}
+
+test('a draft outlives a refused save, going offline and a restart, and is gone once saved', async () => {
+    const {diner, restaurant} = await startDraft();
+    await world.fault('/restaurants/:id/review', '409');
+    await tap('Save');
+    await see('This is not available now.');
+    setOnline(false);
+    await see(/^You are offline/);
+    await tap('Save');
+    await see(/^Could not connect/);
+
+    await launchApp();
+    await openDetail(restaurant);
+    await tap('Continue your draft');
+    await see('Your draft is as you left it.');
+    expect(openedText()).toBe(words);
+    setOnline(true);
+    await gone(/^You are offline/);
+    expect(await savedReview(diner, restaurant)).toBeNull();
+    await tap('Save');
+    await arriveAt('Restaurants/Detail');
+    expect(await savedReview(diner, restaurant)).toMatchObject({stars: 3, text: words});
+    expect(storedText()).not.toContain('review-draft');
+}, 240_000);
+
+test('a save whose reply is lost is found to have worked', async () => {
+    const {diner, restaurant} = await startDraft();
+    await world.fault('/restaurants/:id/review', 'drop');
+    await tap('Save');
+    await arriveAt('Restaurants/Discover');
+    expect((await savedReview(diner, restaurant)).text).toBe(words);
+    expect(storedText()).not.toContain('review-draft');
+});
+
+test('Cancel asks; a kept draft belongs to its restaurant, and a discarded one is gone', async () => {
+    const {restaurant} = await startDraft();
+    await cancel('Keep editing');
+    await cancel('Keep draft');
+    await arriveAt('Restaurants/Discover');
+    await openWrite(await world.restaurant());
+    expect(openedText()).toBe('');
+    fireEvent.press(await screen.findByText('Cancel'));
+    await arriveAt('Restaurants/Discover');
+
+    await openWrite(restaurant);
+    expect(openedText()).toBe(words);
+    await cancel('Discard');
+    await arriveAt('Restaurants/Discover');
+    expect(storedText()).not.toContain(words);
+});
+
+test('the next member on the phone does not get the draft', async () => {
+    const {restaurant} = await startDraft();
+    await appModule('services/session').signOut();
+    expect(storedText()).not.toContain(words);
+    await launchApp({as: await world.member()});
+    await openWrite(restaurant);
+    expect(openedText()).toBe('');
+});
+
+test('a review saved elsewhere meanwhile is replaced only after a question', async () => {
+    const {diner, restaurant} = await startDraft();
+    await post(diner, restaurant, {stars: 5, text: newer});
+    await tap('Save');
+    expect((await answerAlert('Cancel')).message).toBe(`It now has 5 stars and reads: “${newer}”`);
+    await see('You have a saved review here that is newer than this draft.');
+    expect((await savedReview(diner, restaurant)).text).toBe(newer);
+
+    await tap('Save');
+    await answerAlert('Replace');
+    await arriveAt('Restaurants/Discover');
+    expect((await savedReview(diner, restaurant)).text).toBe(words);
+});
+
+test('an old draft can give way to the newer review, whose edit then asks nothing', async () => {
+    const {diner, restaurant} = await startDraft();
+    await post(diner, restaurant, {text: newer});
+    await launchApp();
+    await openWrite(restaurant);
+    await tap('Use saved');
+    await answerAlert('Discard');
+    await waitFor(() => expect(openedText()).toBe(newer));
+
+    await type('Your review', `${newer}補充一句。`);
+    await tap('Save');
+    await arriveAt('Restaurants/Discover');
+    expect(phone.alerts).toEqual([]);
+    expect((await savedReview(diner, restaurant)).text).toBe(`${newer}補充一句。`);
+});

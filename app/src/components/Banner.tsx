@@ -1,7 +1,8 @@
-import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, Platform, Pressable, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import {colors, layout, spacing, touchTarget} from '../styles/theme';
+import {useAnnouncement} from '../utils/announcements';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {useLargeText} from './useLargeText';
@@ -24,12 +25,7 @@ export function Banner({message, tone = 'info', icon, action}: Props): ReactElem
     const {ink} = tones[tone];
     const stacked = useLargeText();
     const urgent = tone === 'danger';
-    useEffect(() => {
-        // iOS has no live regions.
-        if (urgent && Platform.OS === 'ios') {
-            AccessibilityInfo.announceForAccessibility(message);
-        }
-    }, [urgent, message]);
+    useAnnouncement(urgent ? message : undefined);
 
     return (
         <View style={[!stacked && layout.line, styles.banner, {backgroundColor: colors[tone]}]}>

@@ -11,9 +11,9 @@ import {layout} from '../styles/theme';
 import {reportError} from '../utils/crashReports';
 
 async function reopenUse(): Promise<void> {
-    const redemptionId = interruptedUse();
-    if (redemptionId) {
-        await open('Offers/Use', {redemptionId, intent: 'resume'});
+    const use = interruptedUse();
+    if (use) {
+        await open('Offers/Use', {redemptionId: use.id, intent: use.unanswered ? 'check' : 'resume'});
     }
 }
 

@@ -12,7 +12,7 @@ export function ActBanner({phase, advice}: {phase: ActPhase; advice: string}): R
     }
     return (
         phase === 'unsure' && (
-            <Banner tone="warning" icon="question-circle" message={`${t('offers.act.unsure')}\n${advice}`} />
+            <Banner tone="warning" icon="question-circle" message={t('offers.act.unsureAndAdvice', {advice})} />
         )
     );
 }

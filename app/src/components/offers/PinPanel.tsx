@@ -1,9 +1,10 @@
 import {useRules} from '@restaurant-discount/contract';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
-import {AccessibilityInfo, ActivityIndicator, Platform, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withSequence, withTiming} from 'react-native-reanimated';
 
 import {colors, layout, spacing} from '../../styles/theme';
+import {useAnnouncement} from '../../utils/announcements';
 import {inBoth, type Words} from '../../utils/bothLanguages';
 import {watchForeground} from '../../utils/foreground';
 import {Bilingual} from './Bilingual';
@@ -58,13 +59,7 @@ export function PinPanel({message, alarmed, busy, disabled, triesLeft, onTyping,
         }
     }, [alarmed, shift]);
 
-    const spoken = inBoth(message).join(' ');
-    useEffect(() => {
-        // iOS has no live regions.
-        if (Platform.OS === 'ios') {
-            AccessibilityInfo.announceForAccessibility(spoken);
-        }
-    }, [spoken]);
+    useAnnouncement(inBoth(message).join(' '));
 
     const ink = alarmed ? 'danger' : 'text';
     return (

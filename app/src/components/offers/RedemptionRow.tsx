@@ -51,7 +51,7 @@ export function RedemptionRow({redemption, onPress, button}: Props): ReactElemen
     const {t} = useTranslation();
     const {title, kind, restaurantName, restaurantPhotoUrl, restaurantStatus, voidReason} = redemption;
     return (
-        <View style={layout.divided} testID="redemption">
+        <View style={layout.divided}>
             <Pressable
                 role="button"
                 onPress={() => onPress()}

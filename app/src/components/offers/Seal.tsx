@@ -4,6 +4,7 @@ import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-nati
 import Svg, {Circle, Line, Path} from 'react-native-svg';
 
 import {colors, layout} from '../../styles/theme';
+import {useAnnouncement} from '../../utils/announcements';
 import {inBoth} from '../../utils/bothLanguages';
 import {formatDay, formatTime} from '../../utils/formats';
 import {Text} from '../Text';
@@ -30,6 +31,7 @@ export function Seal({size, usedAt, code}: {size: number; usedAt: string; code: 
     }));
 
     const [chinese, english] = inBoth(t => t('offers.stamp.used'));
+    useAnnouncement(`${chinese} ${english}`);
     const line = (text: string, middle: number, height: number, style?: object): ReactElement => (
         <View style={[styles.band, layout.centered, {top: `${middle - 15}%`}]}>
             <Text

@@ -1,5 +1,5 @@
 import type {RedemptionView} from '@restaurant-discount/contract';
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
@@ -18,11 +18,20 @@ interface Props {
     onDone: () => void;
 }
 
+/** Done appears where the keypad was, so it waits for the seal: one tap too many must not dismiss the stamp. */
+const landingMilliseconds = 700;
+
 /** A use that has just been confirmed. The running clock tells it from a screenshot. */
 export function Stamp({redemption, displayName, onDone}: Props): ReactElement {
     const {t} = useTranslation();
     const small = useIsSmallPhone();
     const {usedAt, code, title, restaurantName, campaignId, campaignTitle} = redemption;
+    const [landed, setLanded] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setLanded(true), landingMilliseconds);
+        return () => clearTimeout(timer);
+    }, []);
+
     return (
         <>
             <ScrollView tabIndex={0} contentContainerStyle={[styles.page, small && styles.smallPage]}>
@@ -51,7 +60,12 @@ export function Stamp({redemption, displayName, onDone}: Props): ReactElement {
                     </View>
                 ) : null}
             </ScrollView>
-            <Button title={t('common.done')} onPress={onDone} style={small ? styles.smallDone : styles.done} />
+            <Button
+                title={t('common.done')}
+                disabled={!landed}
+                onPress={onDone}
+                style={small ? styles.smallDone : styles.done}
+            />
         </>
     );
 }

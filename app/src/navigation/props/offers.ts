@@ -1,7 +1,9 @@
+import type {UseIntent} from '../../definitions/acts';
+
 export interface OfferScreens {
     'Offers/Mine': object;
     'Offers/Unlock': {restaurantId: string; offerId: string};
-    /** With no `intent` it shows the redemption as it stands. `resume` follows a kill of the app. */
-    'Offers/Use': {redemptionId: string; intent?: 'start' | 'resume'};
+    /** With no `intent` it shows the redemption as it stands. */
+    'Offers/Use': {redemptionId: string; intent?: UseIntent};
     'Offers/Keys': object;
 }

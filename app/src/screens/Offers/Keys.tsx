@@ -23,7 +23,6 @@ function EntryRow({entry}: {entry: KeyEntryView}): ReactElement {
     const {reason, change, balance, restaurantName, offerTitle, createdAt} = entry;
     return (
         <Row
-            testID="key-entry"
             icon={reasonIcons[reason]}
             title={t(`offers.keys.reasons.${reason}`)}
             subtitle={[restaurantName, offerTitle].filter(Boolean).join(' · ')}

@@ -63,6 +63,7 @@ export default function MineScreen(): ReactElement {
             above={
                 <>
                     <Row
+                        strong
                         icon="key"
                         title={t('common.keys', {count: balance.keys})}
                         value={t('offers.keys.title')}

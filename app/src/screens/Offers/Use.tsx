@@ -71,7 +71,11 @@ export default function UseScreen({redemptionId, intent}: PropsOf<'Offers/Use'>)
             <ScrollView bounces={false} contentContainerStyle={styles.page}>
                 {redemption ? (
                     <>
-                        <Ticket redemption={redemption} displayName={displayName} spent={spent} />
+                        <Ticket
+                            redemption={redemption}
+                            displayName={displayName}
+                            faded={spent || table.timedOut || redemption.lockedUntil !== null}
+                        />
                         <View style={[styles.panel, {padding, paddingBottom: Math.max(bottom, padding)}]}>
                             <StaffPanel table={table} redemption={redemption} />
                         </View>

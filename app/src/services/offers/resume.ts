@@ -3,21 +3,28 @@ import {useRules} from '@restaurant-discount/contract';
 import {serverNow} from '../../utils/serverClock';
 import {memberStorage, readJson, writeJson} from '../../utils/storage';
 
+interface OpenUse {
+    id: string;
+    useEndsAt: string;
+    /** A PIN went out, and what came of it is not known. */
+    unanswered: boolean;
+}
+
 const storageKey = 'open-use';
 
 /** Past the window's end too, so that a PIN taken at the last moment can still be shown to staff. */
 const graceMilliseconds = useRules.windowSeconds * 1000;
 
-export function rememberOpenUse(id: string, useEndsAt: string): void {
-    writeJson(memberStorage, storageKey, {id, useEndsAt});
+export function rememberOpenUse(open: OpenUse): void {
+    writeJson(memberStorage, storageKey, open);
 }
 
 export function forgetOpenUse(): void {
     memberStorage.removeItem(storageKey);
 }
 
-/** The redemption that was on screen when the app was killed, if that was a short while ago. */
-export function interruptedUse(): string | undefined {
-    const open = readJson<{id: string; useEndsAt: string}>(memberStorage, storageKey);
-    return open && serverNow() < Date.parse(open.useEndsAt) + graceMilliseconds ? open.id : undefined;
+/** The use that was on screen when the app was killed, if that was a short while ago. */
+export function interruptedUse(): OpenUse | undefined {
+    const open = readJson<OpenUse>(memberStorage, storageKey);
+    return open && serverNow() < Date.parse(open.useEndsAt) + graceMilliseconds ? open : undefined;
 }

@@ -1,7 +1,7 @@
 import {type RedemptionView, routes} from '@restaurant-discount/contract';
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect, useMemo, useState} from 'react';
 
-import type {ActPhase, PinAnswer} from '../../definitions/acts';
+import type {ActPhase, PinAnswer, UseIntent} from '../../definitions/acts';
 import type {Loaded} from '../../definitions/loading';
 import {isOnline} from '../../stores/connection';
 import {serverNow} from '../../utils/serverClock';
@@ -40,7 +40,7 @@ function isUsedSince(usedAt: string, askedAt: number): boolean {
 }
 
 /** One redemption at the table: its window, its PINs and the stamp. */
-export function useTable(id: string, intent?: 'start' | 'resume'): Table {
+export function useTable(id: string, intent?: UseIntent): Table {
     const source = useRouteQuery(routes.redemption, {params: {id}});
     const redemption = useSettled(useMemo(() => source.data && [source.data], [source.data]))?.[0];
     const opening = useAct<RedemptionView>();
@@ -48,7 +48,7 @@ export function useTable(id: string, intent?: 'start' | 'resume'): Table {
     /** When the first PIN that may yet be taken went out, by the phone's clock. */
     const [askedAt, setAskedAt] = useState<number>();
     const [answer, setAnswer] = useState<PinAnswer>();
-    const [sawWindow, setSawWindow] = useState(intent === 'resume');
+    const [sawWindow, setSawWindow] = useState(intent === 'resume' || intent === 'check');
 
     function start(): void {
         if (isOnline()) {
@@ -84,23 +84,28 @@ export function useTable(id: string, intent?: 'start' | 'resume'): Table {
     const begin = useEffectEvent(() => {
         if (intent === 'start') {
             start();
-        } else if (intent === 'resume') {
-            // A PIN may have been on its way when the app was killed.
+        } else if (intent === 'check') {
             void pin.run({read: reading(id)});
         }
     });
-    useEffect(() => begin(), []);
+    useLayoutEffect(() => begin(), []);
 
     const endsAt = redemption?.state === 'in_use' ? redemption.useEndsAt : null;
     const locked = Boolean(redemption?.lockedUntil);
     useEffect(() => {
         if (endsAt) {
-            rememberOpenUse(id, endsAt);
             setSawWindow(true);
         } else if (locked) {
             setSawWindow(false);
         }
-    }, [id, endsAt, locked]);
+    }, [endsAt, locked]);
+
+    const unanswered = pin.phase !== 'idle';
+    useEffect(() => {
+        if (endsAt) {
+            rememberOpenUse({id, useEndsAt: endsAt, unanswered});
+        }
+    }, [id, endsAt, unanswered]);
 
     // A PIN that had not arrived when the state was read may still arrive.
     const mayArrive = answer === 'lost' && endsAt !== null;
@@ -112,7 +117,7 @@ export function useTable(id: string, intent?: 'start' | 'resume'): Table {
     const usedAt = redemption?.usedAt;
     const stamped = useMemo(() => Boolean(usedAt && askedAt && isUsedSince(usedAt, askedAt)), [usedAt, askedAt]);
     // Whatever became of a start, an open window answers it. Nothing is in doubt once the server has ended it.
-    const act = pin.phase !== 'idle' || endsAt ? pin : opening;
+    const act = unanswered || endsAt ? pin : opening;
     const ended = source.data !== undefined && !isHeld(source.data);
 
     return {

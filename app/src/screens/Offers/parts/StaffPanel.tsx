@@ -5,9 +5,7 @@ import {PinPanel} from '../../../components/offers/PinPanel';
 import type {Table} from '../../../services/offers/useTable';
 import {useOnline} from '../../../stores/connection';
 import type {Words} from '../../../utils/bothLanguages';
-import {isRefusal} from '../../../utils/failures';
-import {describeFailure} from '../../../utils/failureWords';
-import {UseNotice} from './UseNotice';
+import {refusalWords, UseNotice} from './UseNotice';
 
 function messageOf({phase, answer, failure}: Table, online: boolean): {words: Words; alarmed?: boolean} {
     if (phase !== 'idle') {
@@ -17,10 +15,7 @@ function messageOf({phase, answer, failure}: Table, online: boolean): {words: Wo
         return {words: t => t('offers.connect'), alarmed: true};
     }
     if (failure !== undefined) {
-        return {
-            words: t => (isRefusal(failure, 'unavailable') ? t('offers.use.noPin') : describeFailure(failure, t)),
-            alarmed: true,
-        };
+        return {words: refusalWords(failure), alarmed: true};
     }
     return {words: t => t(`offers.pin.${answer ?? 'prompt'}`), alarmed: answer !== undefined};
 }

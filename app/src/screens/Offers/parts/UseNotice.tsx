@@ -25,6 +25,11 @@ interface Notice extends Mark {
     next?: 'check' | 'use' | 'useAgain' | 'restaurant';
 }
 
+/** Here `unavailable` can mean only that the restaurant has no PIN. */
+export function refusalWords(failure: unknown): Words {
+    return t => (isRefusal(failure, 'unavailable') ? t('offers.use.noPin') : describeFailure(failure, t));
+}
+
 function endedNotice(redemption: RedemptionView): Notice | undefined {
     const {state, voidReason, keysPaid} = redemption;
     const next = redemption.restaurantStatus === 'open' ? 'restaurant' : undefined;
@@ -48,7 +53,10 @@ function endedNotice(redemption: RedemptionView): Notice | undefined {
             };
         case 'void': {
             const hint: Words = t =>
-                `${t(`offers.voidReasons.${voidReason ?? 'offer_withdrawn'}`)} ${t('offers.mine.returned', {count: keysPaid})}`;
+                t('offers.use.voidHint', {
+                    reason: t(`offers.voidReasons.${voidReason ?? 'offer_withdrawn'}`),
+                    count: keysPaid,
+                });
             return {icon: 'ban', title: t => t('offers.use.void'), hint, next};
         }
         default:
@@ -70,8 +78,7 @@ function heldNotice({failure, timedOut}: Table, {lockedUntil}: RedemptionView): 
         };
     }
     if (failure !== undefined) {
-        const title: Words = t =>
-            isRefusal(failure, 'unavailable') ? t('offers.use.noPin') : describeFailure(failure, t);
+        const title = refusalWords(failure);
         return {icon: 'exclamation', tone: 'warning', title, hint: t => t('offers.use.noPinHint'), next: 'useAgain'};
     }
     if (timedOut) {

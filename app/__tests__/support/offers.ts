@@ -1,0 +1,58 @@
+import {unlock} from '../../../server/__tests__/support/redeeming';
+import {arriveAt, fireEvent, launchApp, openScreen, openTab, phone, screen, see, tap} from './app';
+
+export * from '../../../server/__tests__/support/redeeming';
+
+export const textOf = testID => screen.getByTestId(testID).props.children;
+
+export const callsTo = ending => phone.calls.filter(({method, path}) => method === 'POST' && path.endsWith(ending));
+
+export const button = name => screen.findByRole('button', {name});
+
+export async function typePin(digits) {
+    for (const digit of digits) {
+        fireEvent.press(await screen.findByRole('button', {name: digit, disabled: false}));
+    }
+}
+
+export async function openDetail({id}) {
+    await openScreen('Restaurants/Detail', {restaurantId: id});
+    await screen.findAllByTestId('offer');
+}
+
+/** Launches as the diner, and goes through Detail to the Unlock sheet. */
+export async function openSheet({diner, restaurant}) {
+    await launchApp({as: diner});
+    await openDetail(restaurant);
+    await tap('Unlock');
+    await arriveAt('Offers/Unlock');
+}
+
+/** Unlocks the offer, launches as the diner and taps Use in My Offers. Returns the redemption, in use. */
+export async function openKeypad({diner, offer}) {
+    const {id} = await unlock(diner, offer);
+    await launchApp({as: diner});
+    await openTab('offers');
+    await tap('Use');
+    await see('Staff: enter the store PIN');
+    return diner.call('redemption', {id});
+}
+
+/** From the next call that ends so, the phone still says online but nothing after that call gets through. */
+export function loseSignalAfter(ending) {
+    let lost = false;
+    phone.beforeCall = ({path}) => {
+        if (lost) {
+            throw new TypeError('Network request failed');
+        }
+        lost = path.endsWith(ending);
+    };
+}
+
+/** Holds the calls that match until the returned function is called. */
+export function holdCalls(matches) {
+    let release;
+    const released = new Promise(resolve => (release = resolve));
+    phone.beforeCall = call => (matches(call) ? released : undefined);
+    return release;
+}

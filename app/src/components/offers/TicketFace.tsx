@@ -1,0 +1,86 @@
+import type {RedemptionView} from '@restaurant-discount/contract';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {offerIcons} from '../../styles/kinds';
+import {colors, layout, spacing} from '../../styles/theme';
+import {Icon, type IconName} from '../Icon';
+import {Photo} from '../Photo';
+import {Text} from '../Text';
+import {useIsSmallPhone} from './looks';
+
+const leastPictureHeight = 56;
+
+function Fact({icon, text, bold}: {icon: IconName; text: string; bold?: boolean}): ReactElement {
+    const small = useIsSmallPhone();
+    return (
+        <View style={styles.fact}>
+            <View style={[layout.centered, styles.factIcon, !small && styles.tallIcon]}>
+                <Icon name={icon} size={12} color={colors.white} />
+            </View>
+            <Text variant={small ? 'subtitle' : 'body'} color="white" bold={bold}>
+                {text}
+            </Text>
+        </View>
+    );
+}
+
+interface Props {
+    redemption: RedemptionView;
+    displayName: string;
+    faded: boolean;
+}
+
+/** It fills its parent. Long terms scroll; the restaurant's picture gets only the room that the words leave. */
+export function TicketFace({redemption, displayName, faded}: Props): ReactElement {
+    const {t} = useTranslation();
+    const small = useIsSmallPhone();
+    const [height, setHeight] = useState(0);
+    const [wordsHeight, setWordsHeight] = useState(Infinity);
+    const {title, terms, kind, restaurantName, restaurantAddress, restaurantPhotoUrl} = redemption;
+    return (
+        <ScrollView
+            nestedScrollEnabled
+            persistentScrollbar
+            tabIndex={0}
+            role="group"
+            aria-label={t('offers.use.details')}
+            style={StyleSheet.absoluteFill}
+            onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+            contentContainerStyle={styles.content}>
+            {height - wordsHeight >= leastPictureHeight && (
+                <Photo
+                    url={restaurantPhotoUrl}
+                    // The small picture is on the phone already, and leaves a weak signal to the PIN.
+                    size={restaurantPhotoUrl ? 'small' : 'large'}
+                    icon={offerIcons[kind]}
+                    iconColor={faded ? colors.muted : colors.primary}
+                    style={[styles.picture, faded && styles.faded]}
+                />
+            )}
+            <View
+                style={small ? styles.smallWords : styles.words}
+                onLayout={({nativeEvent}) => setWordsHeight(nativeEvent.layout.height)}>
+                <Text header bold color="white" variant={small ? 'title' : 'heading'}>
+                    {title}
+                </Text>
+                <Fact bold icon="store" text={restaurantName} />
+                <Fact icon="map-marker-alt" text={restaurantAddress} />
+                <Fact icon="user" text={displayName} />
+                {terms ? <Fact icon="info-circle" text={terms} /> : null}
+            </View>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {flexGrow: 1, justifyContent: 'center'},
+    picture: {flexGrow: 1, backgroundColor: colors.primaryTint},
+    faded: {opacity: 0.35},
+    words: {paddingHorizontal: spacing.m, paddingVertical: 12, gap: spacing.xs},
+    smallWords: {paddingHorizontal: 12, paddingVertical: spacing.s, gap: 1},
+    fact: {flexDirection: 'row', gap: spacing.s},
+    factIcon: {width: 16, height: 20},
+    tallIcon: {height: 23},
+});

@@ -1,0 +1,17 @@
+export async function typePin(app, digits) {
+    for (const digit of digits) {
+        await app.screen.getByTestId('keypad').getByRole('button', {name: digit, exact: true}).click();
+    }
+}
+
+export async function openRestaurant(app, {name}) {
+    await app.openTab('discover');
+    await app.tap(name);
+    await app.arriveAt('Restaurants/Detail');
+}
+
+/** Moves the server's clock and the page's on together, as if the phone had slept. The server's then stands still. */
+export async function passTime(world, app, seconds) {
+    await world.advanceClock(seconds);
+    await app.page.evaluate(`{ const now = Date.now; Date.now = () => now() + ${seconds * 1000}; }`);
+}

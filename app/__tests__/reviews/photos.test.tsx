@@ -54,7 +54,7 @@ test('a photo shows its progress, holds Save back while it has failed, and goes 
     cutOff(new Error('The signal dropped'));
     await see(/^Photo 1: Could not connect/);
     expect(saveButton()).toBeDisabled();
-    await tap('Upload photo 1 again');
+    await tap('Try again: photo 1');
     await see('Cover');
     await save();
     expect(await saved()).toMatchObject({isFoodNote: true, photoUrls: [expect.stringMatching(/^\/photos\//)]});
@@ -66,7 +66,7 @@ test('a file that is too large is not sent, one that is no picture is refused, a
     await see(/Photo 1: A photo may be at most 10 MB.*Photo 2: The file is not a JPEG/);
     await screen.findByLabelText('Make photo 3 the cover');
     expect(phone.calls.filter(call => call.path === '/photos')).toHaveLength(2);
-    expect(screen.queryByLabelText('Upload photo 1 again')).toBeNull();
+    expect(screen.queryByLabelText('Try again: photo 1')).toBeNull();
 
     await tap('Remove photo 2');
     await tap('Remove photo 1');
@@ -80,7 +80,7 @@ test('a seventh photo is left out with a word, and HEIC is asked for as JPEG', a
     expect((await answerAlert('OK')).title).toBe('There was no room for 1 of the photos');
     expect(picker.options).toMatchObject({selectionLimit: 6, quality: 0.8});
     await screen.findByLabelText('Make photo 6 the cover');
-    expect(screen.queryByLabelText('Add photos')).toBeNull();
+    expect(screen.queryByText('Add photos')).toBeNull();
     await save();
     expect((await saved()).photoUrls).toHaveLength(6);
 });

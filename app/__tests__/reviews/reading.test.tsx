@@ -1,3 +1,5 @@
+import {FlashList} from '@shopify/flash-list';
+
 import {
     arriveAt,
     fireEvent,
@@ -5,7 +7,6 @@ import {
     gone,
     launchApp,
     openScreen,
-    phone,
     screen,
     see,
     setOnline,
@@ -35,6 +36,9 @@ beforeAll(async () => {
 }, 240_000);
 
 const authors = () => screen.queryAllByTestId('review').map(card => within(card).getByText(/^食客\d/).props.children);
+
+/** FlashList reuses rows in any order, so the order is read from its data. */
+const listedAuthors = () => screen.UNSAFE_getByType(FlashList).props.data.map(review => review.displayName);
 
 test('87 stars over 20 reviews show as 4.4, with a bar for each star and the newest three', async () => {
     await launchApp();
@@ -78,8 +82,9 @@ test('all reviews filter to food notes or a star, and sort', async () => {
     await waitFor(() => expect(authors()).toEqual(['食客0號']));
     await tap('1 star');
     await tap('Lowest');
-    await waitFor(() => expect(authors()).toEqual(expect.arrayContaining(['食客0號', '食客9號', '食客1號'])));
-    expect(phone.calls.at(-1).path).toContain('sort=lowest');
+    await waitFor(() => expect(listedAuthors().slice(0, 2)).toEqual(['食客0號', '食客9號']));
+    await tap('Highest');
+    await waitFor(() => expect(listedAuthors().slice(0, 2)).toEqual(['食客19號', '食客18號']));
 });
 
 test('the second page follows the first, and marks an author who used an offer there', async () => {
@@ -97,7 +102,7 @@ test('the second page follows the first, and marks an author who used an offer t
     fireEvent.scroll(screen.getByTestId('reviews'), {nativeEvent: {contentOffset: {x: 0, y: 500}}});
     await see('食客0號');
     expect(screen.getAllByText('Used an offer here')).toHaveLength(1);
-    expect(new Set(authors()).size).toBe(authors().length);
+    expect(listedAuthors()).toEqual(diners.map(diner => diner.member.displayName).reverse());
 });
 
 test('a review that was deleted meanwhile says so', async () => {

@@ -8,6 +8,11 @@ export function paragraphsOf(text: string): string[] {
     return text.split(/\n\s*\n/).filter(paragraph => paragraph.trim() !== '');
 }
 
+/** Food notes often open with a title: one short line that stands by itself. */
+export function opensWithHeadline([first = '', ...rest]: string[]): boolean {
+    return rest.length > 0 && /^\S.{0,39}$/u.test(first);
+}
+
 /** A text without its blank lines, which would waste the few that an excerpt has. */
 export function excerptOf(text: string): string {
     return paragraphsOf(text).join('\n').trim();

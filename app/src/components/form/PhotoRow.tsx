@@ -37,7 +37,6 @@ export function PhotoRow<Input extends FieldValues, Output>(props: Props<Input, 
                     <View style={styles.cell}>
                         <Pressable
                             role="button"
-                            aria-label={t('reviews.photos.add')}
                             onPress={() => uploads.add()}
                             style={({pressed}) => [styles.add, layout.centered, pressed && layout.pressed]}>
                             <Icon name="camera" size={22} color={colors.primary} />

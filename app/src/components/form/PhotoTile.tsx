@@ -20,7 +20,7 @@ interface Props {
 /** What lies over the picture: why it failed, how far it has come, or the way to make it the cover. */
 function Overlay({slot, number, uploads}: Props): ReactElement {
     const {t} = useTranslation();
-    if (isRefusal(slot.failure, 'photo_too_large', 'not_a_picture')) {
+    if (isRefusal(slot.failure, 'photo_too_large', 'not_a_picture', 'not_found')) {
         return (
             <View style={[StyleSheet.absoluteFill, layout.centered, styles.veil]}>
                 <Icon name="exclamation-circle" size={24} color={colors.white} />
@@ -47,6 +47,7 @@ function Overlay({slot, number, uploads}: Props): ReactElement {
                 <ProgressBar
                     share={slot.progress ?? 0}
                     label={t('reviews.photos.sending', {number})}
+                    color="white"
                     style={styles.progress}
                 />
             </View>
@@ -88,7 +89,7 @@ const styles = StyleSheet.create({
     tile: {flex: 1, overflow: 'hidden', borderRadius: radius.box},
     veil: {backgroundColor: colors.veil},
     foot: {alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.s},
-    progress: {alignSelf: 'stretch'},
+    progress: {alignSelf: 'stretch', backgroundColor: colors.muted},
     remove: {
         position: 'absolute',
         top: 0,

@@ -22,20 +22,18 @@ interface Props {
 const excerptLines = 4;
 /** About what those lines hold in Chinese on the smallest phone. */
 const excerptLength = 70;
-const thumbPlaces = [0, 1, 2];
+/** The shape of each picture in a row of one, two or three. */
+const thumbRatios = [2, 4 / 3, 1];
 
 function Thumbs({review: {photoUrls, hidden}}: {review: ReviewView}): ReactElement {
-    const unshown = photoUrls.length - thumbPlaces.length;
+    const shown = photoUrls.slice(0, thumbRatios.length);
+    const shape = {aspectRatio: thumbRatios[shown.length - 1]};
     return (
         <View aria-hidden style={styles.thumbs}>
-            {thumbPlaces.map(place => (
-                <View key={place} style={layout.fill}>
-                    {photoUrls[place] ? (
-                        <Photo url={photoUrls[place]} restricted={hidden} style={styles.thumb} />
-                    ) : null}
-                </View>
+            {shown.map(url => (
+                <Photo key={url} url={url} restricted={hidden} style={[styles.thumb, shape]} />
             ))}
-            {unshown > 0 && <PhotoTag title={`+${unshown}`} />}
+            {photoUrls.length > shown.length && <PhotoTag title={`+${photoUrls.length - shown.length}`} />}
         </View>
     );
 }
@@ -69,5 +67,5 @@ const styles = StyleSheet.create({
     card: {paddingHorizontal: spacing.m, paddingTop: spacing.m, paddingBottom: spacing.s},
     body: {minHeight: touchTarget, gap: spacing.s, paddingVertical: spacing.s},
     thumbs: {flexDirection: 'row', gap: spacing.xs},
-    thumb: {aspectRatio: 1, borderRadius: radius.small},
+    thumb: {flex: 1, borderRadius: radius.small},
 });

@@ -44,6 +44,7 @@ export const reviews = {
     read: {
         title: 'Review',
         visit: 'See the restaurant and its offers',
+        moreNotes: 'More food notes',
         gone: 'This review is not available',
         goneHelp: 'It was deleted or hidden, or you blocked its author.',
     },
@@ -168,7 +169,7 @@ export const reviews = {
         cover: 'Cover',
         makeCover: 'Make photo {{number}} the cover',
         sending: 'Uploading photo {{number}}',
-        retry: 'Upload photo {{number}} again',
+        retry: 'Try again: photo {{number}}',
         remove: 'Remove photo {{number}}',
         failed: 'Photo {{number}}: {{reason}}',
     },

@@ -44,6 +44,7 @@ export const reviews: Translation<typeof english> = {
     read: {
         title: '評論',
         visit: '查看餐廳與優惠',
+        moreNotes: '更多食記',
         gone: '無法查看這則評論',
         goneHelp: '評論已刪除或隱藏，或是你封鎖了作者。',
     },
@@ -144,11 +145,11 @@ export const reviews: Translation<typeof english> = {
         noneHiddenHelp: '隱藏的評論會列在這裡，隨時可以恢復。',
     },
     words: {
-        title: '禁用詞',
+        title: '禁用字詞',
         lead: '含有這些詞的評論無法儲存，作者會看到是哪個詞。不分大小寫與全半形，已發表的評論不受影響。',
         label: '一行一個詞',
         count: '{{number}} 個詞',
-        placeholder: '目前沒有禁用詞',
+        placeholder: '目前沒有禁用字詞',
         check: '請檢查這一行：{{word}}',
     },
     photos: {
@@ -162,7 +163,7 @@ export const reviews: Translation<typeof english> = {
         cover: '封面',
         makeCover: '將第 {{number}} 張照片設為封面',
         sending: '正在上傳第 {{number}} 張照片',
-        retry: '重新上傳第 {{number}} 張照片',
+        retry: '再試一次：第 {{number}} 張照片',
         remove: '移除第 {{number}} 張照片',
         failed: '第 {{number}} 張：{{reason}}',
     },

@@ -12,11 +12,11 @@ import {ReviewCard} from '../../components/reviews/ReviewCard';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
+import {useNavigator} from '../../navigation/hooks';
 import {usePagedRoute} from '../../services/queries/hooks';
 import {decideOnReview, type Decision, orderQueue} from '../../services/reviews/moderation';
 import {layout, spacing} from '../../styles/theme';
 import {confirmDestructive, showFailure} from '../../utils/dialogs';
-import {startReading} from '../Reviews/actions';
 
 function Decisions({review}: {review: QueuedReview}): ReactElement {
     const {t} = useTranslation();
@@ -55,6 +55,7 @@ function Decisions({review}: {review: QueuedReview}): ReactElement {
 
 export default function ReviewQueueScreen(): ReactElement {
     const {t} = useTranslation();
+    const navigator = useNavigator();
     const [hiddenOnly, setHiddenOnly] = useState(false);
     const queue = usePagedRoute(routes.reviewQueue, {query: hiddenOnly ? {hidden: 'true'} : {}});
     const rows = useMemo(() => queue.data && orderQueue(queue.data), [queue.data]);
@@ -81,7 +82,7 @@ export default function ReviewQueueScreen(): ReactElement {
             renderItem={({item, index}) => (
                 <>
                     {groupOf(item) !== groupOf(rows?.[index - 1]) && <SectionHeader title={groupOf(item)} />}
-                    <ReviewCard review={item} onRead={() => startReading(item)}>
+                    <ReviewCard review={item} onRead={() => navigator.open('Reviews/Read', {reviewId: item.id})}>
                         <View style={styles.foot}>
                             <Text variant="subtitle">{t('reviews.queue.about', {name: item.restaurantName})}</Text>
                             {item.openReports > 0 && <OpenReports review={item} />}

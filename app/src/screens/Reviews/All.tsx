@@ -1,7 +1,7 @@
 import {type ReviewSort, reviewSorts, routes} from '@restaurant-discount/contract';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -28,17 +28,23 @@ export default function AllReviewsScreen({restaurantId, foodNotes}: PropsOf<'Rev
     const {data: restaurant, reload} = useRouteQuery(routes.restaurant, {params});
     const reviews = usePagedRoute(routes.reviews, {params, query: {...filter, sort}});
     const isOpen = restaurant?.status === 'open';
-    const write = {
-        label: t(restaurant?.myReview ? 'reviews.write.editTitle' : 'reviews.write.title'),
-        onPress: () => startWriting(restaurantId),
-    };
+    const write =
+        isOpen && !restaurant.myReview
+            ? {label: t('reviews.write.title'), onPress: () => startWriting(restaurantId)}
+            : undefined;
     useTitle(restaurant?.name);
-    useBarAction(isOpen && !restaurant.myReview ? {...write, icon: 'add'} : undefined);
+    useBarAction(write && {...write, icon: 'add'});
 
     const header = (
         <View style={[layout.block, layout.divided, styles.header]}>
             {restaurant && <RatingSummary restaurant={restaurant} />}
-            <View role="group" aria-label={t('reviews.all.filter')} style={[layout.wrap, styles.chips]}>
+            <ScrollView
+                horizontal
+                role="group"
+                aria-label={t('reviews.all.filter')}
+                showsHorizontalScrollIndicator={false}
+                style={styles.bleed}
+                contentContainerStyle={styles.chips}>
                 <Chip
                     icon="book-open"
                     title={t('reviews.foodNotes')}
@@ -58,7 +64,7 @@ export default function AllReviewsScreen({restaurantId, foodNotes}: PropsOf<'Rev
                         />
                     );
                 })}
-            </View>
+            </ScrollView>
             <Segments
                 label={t('reviews.all.sort')}
                 choices={reviewSorts.map(value => ({value, label: t(`reviews.all.sorts.${value}`)}))}
@@ -75,7 +81,7 @@ export default function AllReviewsScreen({restaurantId, foodNotes}: PropsOf<'Rev
                 action={{label: t('reviews.all.clear'), onPress: () => setFilter({})}}
             />
         ) : (
-            <EmptyState icon="star" title={t('reviews.all.none')} action={isOpen ? write : undefined} />
+            <EmptyState icon="star" title={t('reviews.all.none')} action={write} />
         );
 
     return (
@@ -94,5 +100,6 @@ export default function AllReviewsScreen({restaurantId, foodNotes}: PropsOf<'Rev
 
 const styles = StyleSheet.create({
     header: {gap: spacing.s},
-    chips: {rowGap: 0, columnGap: 6},
+    bleed: {marginHorizontal: -spacing.m},
+    chips: {gap: 6, paddingHorizontal: spacing.m},
 });

@@ -8,6 +8,7 @@ import {LoadedScreen} from '../../components/loading/LoadedScreen';
 import {SkeletonRows} from '../../components/loading/SkeletonRows';
 import {PhotoCarousel} from '../../components/PhotoCarousel';
 import {Byline} from '../../components/reviews/Byline';
+import {FoodNoteStrip} from '../../components/reviews/FoodNoteStrip';
 import {Row} from '../../components/Row';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -18,8 +19,8 @@ import {useRouteQuery} from '../../services/queries/hooks';
 import {useMember} from '../../stores/session';
 import {layout, spacing} from '../../styles/theme';
 import {isRefusal} from '../../utils/failures';
-import {paragraphsOf} from '../../utils/reviewWords';
-import {offerReportOrBlock} from './actions';
+import {opensWithHeadline, paragraphsOf} from '../../utils/reviewWords';
+import {offerReportOrBlock, startReading} from './actions';
 import {OwnControls} from './ListedReview';
 
 function Article({review}: {review: PlacedReview}): ReactElement {
@@ -27,6 +28,10 @@ function Article({review}: {review: PlacedReview}): ReactElement {
     const navigator = useNavigator();
     const isOwn = useMember()?.id === review.memberId;
     const {photoUrls: urls, hidden: restricted, restaurantId, restaurantName: name} = review;
+    const restaurant = useRouteQuery(routes.restaurant, {params: {id: restaurantId}}).data;
+    const otherNotes = restaurant?.foodNotes.filter(note => note.id !== review.id) ?? [];
+    const paragraphs = paragraphsOf(review.text);
+    const headed = review.isFoodNote && opensWithHeadline(paragraphs);
     async function showMore(): Promise<void> {
         if (await offerReportOrBlock(review)) {
             await navigator.close();
@@ -45,11 +50,13 @@ function Article({review}: {review: PlacedReview}): ReactElement {
             <View style={[layout.block, layout.divided]}>
                 <Text variant="heading">{name}</Text>
                 <Byline review={review} onMore={isOwn ? undefined : showMore} />
-                {isOwn && <OwnControls review={review} onDeleted={navigator.close} />}
+                {isOwn && (
+                    <OwnControls review={review} frozen={restaurant?.status === 'closed'} onDeleted={navigator.close} />
+                )}
             </View>
             <View style={styles.text}>
-                {paragraphsOf(review.text).map((paragraph, index) => (
-                    <Text key={index} variant="reading" selectable>
+                {paragraphs.map((paragraph, index) => (
+                    <Text key={index} variant="reading" bold={headed && index === 0} selectable>
                         {paragraph}
                     </Text>
                 ))}
@@ -60,6 +67,12 @@ function Article({review}: {review: PlacedReview}): ReactElement {
                 title={t('reviews.read.visit')}
                 onPress={() => navigator.open('Restaurants/Detail', {restaurantId, name})}
             />
+            {otherNotes.length > 0 && (
+                <>
+                    <SectionHeader title={t('reviews.read.moreNotes')} />
+                    <FoodNoteStrip notes={otherNotes} onRead={note => startReading({...note, restaurantName: name})} />
+                </>
+            )}
         </>
     );
 }

@@ -21,7 +21,7 @@ let lastKey = 0;
 
 const slotOf = (photo: FormPhoto): PhotoSlot => ({...photo, key: ++lastKey});
 
-function refusal(code: 'photo_too_large' | 'not_a_picture'): Refusal {
+function refusal(code: 'photo_too_large' | 'not_found'): Refusal {
     return new Refusal(errors[code].status, {code, message: errors[code].message});
 }
 
@@ -31,7 +31,7 @@ async function send(picked: PickedPhoto, signal: AbortSignal, onProgress: (share
     }
     const file = await openPhoto(picked);
     if (!file) {
-        throw refusal('not_a_picture');
+        throw refusal('not_found');
     }
     return (await uploadPhoto(file, {signal, onProgress})).url;
 }

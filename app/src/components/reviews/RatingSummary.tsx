@@ -1,7 +1,7 @@
 import type {RestaurantView} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {colors, layout, spacing} from '../../styles/theme';
 import {formatNumber} from '../../utils/formats';
@@ -13,14 +13,17 @@ import {Text} from '../Text';
 
 export const starsDescending = [5, 4, 3, 2, 1] as const;
 
+const digitWidth = 8;
+
 /** The average, the count and a bar for each star. Nothing, when there are no ratings. */
 export function RatingSummary({restaurant}: {restaurant: RestaurantView}): ReactElement | null {
     const {t} = useTranslation();
+    const {fontScale} = useWindowDimensions();
     const {ratingAvg, ratingCount, ratingBreakdown} = restaurant;
     if (ratingAvg === null) {
         return null;
     }
-    const countWidth = {minWidth: 8 * formatNumber(Math.max(...ratingBreakdown)).length};
+    const countWidth = {minWidth: digitWidth * fontScale * formatNumber(Math.max(...ratingBreakdown)).length};
     return (
         <View style={[layout.wrap, styles.summary]} testID="rating-summary">
             <View style={styles.average}>

@@ -8,6 +8,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {LoadedList} from '../../components/loading/LoadedList';
 import {Row} from '../../components/Row';
+import {useLargeText} from '../../components/useLargeText';
 import {usePagedRoute} from '../../services/queries/hooks';
 import {unblockAuthor} from '../../services/reviews/safety';
 import {showFailure} from '../../utils/dialogs';
@@ -16,22 +17,25 @@ import {formatDay} from '../../utils/formats';
 function BlockedAuthor({memberId, displayName: name, createdAt}: BlockView): ReactElement {
     const {t} = useTranslation();
     const unblock = useMutation({mutationFn: unblockAuthor, onError: showFailure});
+    const stacked = useLargeText();
+    const button = (
+        <Button
+            compact
+            kind="outline"
+            title={t('reviews.blocked.unblock')}
+            label={t('reviews.blocked.unblockName', {name})}
+            busy={unblock.isPending && unblock.variables === memberId}
+            onPress={() => unblock.mutate(memberId)}
+        />
+    );
     return (
         <Row
             left={<Avatar name={name} />}
             title={name}
             subtitle={t('reviews.blocked.since', {day: formatDay(createdAt)})}
-            right={
-                <Button
-                    compact
-                    kind="outline"
-                    title={t('reviews.blocked.unblock')}
-                    label={t('reviews.blocked.unblockName', {name})}
-                    busy={unblock.isPending && unblock.variables === memberId}
-                    onPress={() => unblock.mutate(memberId)}
-                />
-            }
-        />
+            right={!stacked && button}>
+            {stacked && button}
+        </Row>
     );
 }
 

@@ -14,7 +14,7 @@ import {PostingRules} from '../../../components/reviews/PostingRules';
 import {StarPicker} from '../../../components/reviews/StarPicker';
 import {Text} from '../../../components/Text';
 import {useOnline} from '../../../stores/connection';
-import {layout, spacing, typography} from '../../../styles/theme';
+import {layout, spacing} from '../../../styles/theme';
 import {type ReviewFormProps, useReviewForm} from './useReviewForm';
 
 /** The share of the screen's height that the text takes. It scrolls within, so it and its count fit over the keyboard. */
@@ -71,7 +71,7 @@ export function ReviewForm(props: ReviewFormProps): ReactElement {
                 label={t('reviews.write.text')}
                 placeholder={t('reviews.write.placeholder')}
                 aside={<CharacterCount text={draft.text} bounds={textLimits.review} />}
-                input={{style: [styles.text, {height: height * textShare}]}}
+                input={{style: {height: height * textShare}}}
             />
             <SwitchRow
                 form={form}
@@ -97,5 +97,4 @@ export function ReviewForm(props: ReviewFormProps): ReactElement {
 
 const styles = StyleSheet.create({
     rating: {gap: spacing.xs},
-    text: {lineHeight: typography.body.lineHeight},
 });

@@ -28,7 +28,7 @@ export const admin = {
             batches: 'Card batches',
             campaigns: 'Meal campaigns',
             resetCode: 'Password reset code',
-            reviews: 'Reviews',
+            reviews: 'Moderate reviews',
             refusedWords: 'Refused words',
         },
     },
@@ -92,7 +92,7 @@ export const admin = {
         },
         question: 'Move the map pin too?',
         explanation:
-            'The address changed, and the pin was set by hand at {{lat}}, {{lng}}. Placing it from the new address discards that, and may be approximate.',
+            'The address changed, and the pin was set by hand at {{point}}. Placing it from the new address discards that, and may be approximate.',
         keep: 'Keep the pin',
         move: 'Place from address',
     },

@@ -30,8 +30,8 @@ export const admin: Translation<typeof english> = {
             batches: '會員卡批次',
             campaigns: '捐餐活動',
             resetCode: '密碼重設碼',
-            reviews: '評論',
-            refusedWords: '禁用字詞',
+            reviews: '評論審核',
+            refusedWords: '禁用詞',
         },
     },
     restaurants: {
@@ -92,8 +92,7 @@ export const admin: Translation<typeof english> = {
             entered: '地圖位置依下方的經緯度設定。',
         },
         question: '地圖位置也要移動嗎？',
-        explanation:
-            '地址已變更，而目前的位置是手動設定的（{{lat}}, {{lng}}）。依新地址定位會捨棄它，結果可能是約略位置。',
+        explanation: '地址已變更，而目前的位置是手動設定的（{{point}}）。依新地址定位會捨棄它，結果可能是約略位置。',
         keep: '保留原位置',
         move: '依新地址定位',
     },

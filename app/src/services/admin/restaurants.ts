@@ -67,7 +67,8 @@ async function pinForNewAddress(id: string): Promise<Coordinates | undefined> {
     if (pinSource !== 'entered') {
         return {};
     }
-    const choice = await showAlert(i18n.t('admin.place.question'), i18n.t('admin.place.explanation', {lat, lng}), [
+    const explanation = i18n.t('admin.place.explanation', {point: `${lat}, ${lng}`});
+    const choice = await showAlert(i18n.t('admin.place.question'), explanation, [
         {label: i18n.t('common.cancel'), style: 'cancel'},
         {label: i18n.t('admin.place.keep')},
         {label: i18n.t('admin.place.move'), style: 'destructive'},

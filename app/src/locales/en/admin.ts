@@ -1,5 +1,6 @@
 export const admin = {
     optional: 'Optional',
+    errorsAbove: 'Not saved. Check the fields marked above.',
     firstDay: 'First day',
     lastDay: 'Last day',
     lastDayHint: 'It runs to the end of that day, Taipei time.',
@@ -7,6 +8,10 @@ export const admin = {
         title: '“{{name}}” already exists',
         message: 'If an earlier try seemed to fail, it was saved after all. Add a second one only if you mean to.',
         confirm: 'Add a second',
+    },
+    copied: {
+        title: '“{{name}}” was saved twice',
+        message: 'The connection dropped while saving. Close or withdraw one of the two.',
     },
     unconfirmed: {
         title: 'It may have been saved',
@@ -47,7 +52,7 @@ export const admin = {
         noPin: 'With no store PIN, its offers cannot be unlocked.',
         setPin: 'Set PIN',
         approximate: 'The map pin is approximate: it marks the district’s centre.',
-        correct: 'Correct',
+        correct: 'Correct it',
         edit: 'Edit details',
         offers: 'Offers',
         noOffers: 'No offers yet',
@@ -113,7 +118,7 @@ export const admin = {
         title: 'New offer',
         editTitle: 'Edit offer',
         active: 'On offer',
-        activeHint: 'Switch off and save to withdraw it.',
+        activeHint: 'Saved with this off, the offer is withdrawn.',
         offerTitle: 'Title',
         titleExample: '10% off the bill',
         kind: 'Kind',
@@ -151,7 +156,7 @@ export const admin = {
         title: 'Meal campaigns',
         add: 'Start a campaign',
         empty: 'No campaigns yet',
-        noneActive: 'No campaign is active, so uses donate no meals.',
+        noneActive: 'No campaign is active. No meals are being donated.',
         progress: 'Meals: {{meals}} of {{goal}}',
         until: 'Last day: {{day}}',
         active: 'Active',
@@ -169,7 +174,7 @@ export const admin = {
         goalHint: 'Each use adds one meal, also past the goal.',
         start: 'Start campaign',
         stopQuestion: 'Stop “{{title}}”?',
-        stopMessage: 'It keeps its count. Uses donate no meals until a campaign is active again.',
+        stopMessage: 'It keeps its count. No meals are donated until a campaign is active again.',
         stop: 'Stop',
     },
     findUse: {

@@ -5,7 +5,7 @@ export interface AdminScreens {
     'Admin/Home': object;
     'Admin/Restaurants': object;
     'Admin/Restaurant': {restaurantId: string};
-    'Admin/RestaurantForm': {restaurant?: AdminRestaurantItem};
+    'Admin/RestaurantForm': {restaurant?: AdminRestaurantItem; focus?: 'pin' | 'lat'};
     'Admin/OfferForm': {restaurantId: string; offer?: AdminOfferView};
     'Admin/Batches': object;
     'Admin/BatchForm': object;

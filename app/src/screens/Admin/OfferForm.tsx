@@ -2,6 +2,7 @@ import {offerKinds} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {ErrorsAbove} from '../../components/admin/ErrorsAbove';
 import {ChoiceRow} from '../../components/form/ChoiceRow';
 import {DateRow} from '../../components/form/DateRow';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -72,6 +73,7 @@ export default function OfferFormScreen({restaurantId, offer}: PropsOf<'Admin/Of
                 placeholder={t('admin.optional')}
                 hint={t('admin.offerForm.rankHint')}
             />
+            <ErrorsAbove control={form.fields.control} />
         </FormScreen>
     );
 }

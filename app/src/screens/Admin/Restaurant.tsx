@@ -25,7 +25,7 @@ function Overview({restaurant}: {restaurant: AdminRestaurantView}): ReactElement
     const {id, offers} = restaurant;
     const isOpen = restaurant.status === 'open';
     const statusChange = useAct(() => changeStatus(id, isOpen ? 'closed' : 'open'));
-    const edit = (): Promise<void> => navigator.open('Admin/RestaurantForm', {restaurant});
+    const edit = (focus?: 'pin' | 'lat'): Promise<void> => navigator.open('Admin/RestaurantForm', {restaurant, focus});
     const addOffer = (): Promise<void> => navigator.open('Admin/OfferForm', {restaurantId: id});
     const kinds = [restaurant.category, ...restaurant.extraCategories].map(kind => categoryLabels[kind][language]);
 
@@ -36,13 +36,13 @@ function Overview({restaurant}: {restaurant: AdminRestaurantView}): ReactElement
                 <Banner
                     tone="warning"
                     message={t('admin.restaurant.noPin')}
-                    action={{label: t('admin.restaurant.setPin'), onPress: edit}}
+                    action={{label: t('admin.restaurant.setPin'), onPress: () => edit('pin')}}
                 />
             )}
             {restaurant.approximate && (
                 <Banner
                     message={t('admin.restaurant.approximate')}
-                    action={{label: t('admin.restaurant.correct'), onPress: edit}}
+                    action={{label: t('admin.restaurant.correct'), onPress: () => edit('lat')}}
                 />
             )}
             <View style={[styles.header, layout.divided]}>

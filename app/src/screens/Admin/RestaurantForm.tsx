@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {ErrorsAbove} from '../../components/admin/ErrorsAbove';
 import {Banner} from '../../components/Banner';
 import {ChoiceRow} from '../../components/form/ChoiceRow';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -15,8 +16,12 @@ import {useDiscardGuard, useNavigator, useTitle} from '../../navigation/hooks';
 import {addRestaurant, editRestaurant, restaurantForm, restaurantValues} from '../../services/admin/restaurants';
 import {usePhotoUploads} from '../../services/photos/uploads';
 import {useLanguage} from '../../stores/language';
+import {touchTarget} from '../../styles/theme';
 
-export default function RestaurantFormScreen({restaurant}: PropsOf<'Admin/RestaurantForm'>): ReactElement {
+/** An address is one line, but too long to sit beside its label. */
+const wrappedLine = {submitBehavior: 'blurAndSubmit', style: {minHeight: touchTarget}} as const;
+
+export default function RestaurantFormScreen({restaurant, focus}: PropsOf<'Admin/RestaurantForm'>): ReactElement {
     const {t} = useTranslation();
     const navigator = useNavigator();
     const language = useLanguage();
@@ -65,6 +70,7 @@ export default function RestaurantFormScreen({restaurant}: PropsOf<'Admin/Restau
                 form={form}
                 name="pin"
                 kind="digits"
+                input={{autoFocus: focus === 'pin'}}
                 nullable
                 label={t('admin.restaurantForm.pin')}
                 placeholder={t(hasPin ? 'admin.restaurantForm.pinKept' : 'admin.restaurantForm.pinExample')}
@@ -83,9 +89,16 @@ export default function RestaurantFormScreen({restaurant}: PropsOf<'Admin/Restau
                 name="address"
                 label={t('admin.place.address')}
                 placeholder={t('admin.place.addressExample')}
-                input={{multiline: true}}
+                kind="multiline"
+                input={wrappedLine}
             />
-            <TextRow {...coordinate} name="lat" label={t('admin.place.lat')} next="lng" />
+            <TextRow
+                {...coordinate}
+                name="lat"
+                label={t('admin.place.lat')}
+                next="lng"
+                input={{autoFocus: focus === 'lat'}}
+            />
             <TextRow {...coordinate} name="lng" label={t('admin.place.lng')} hint={t('admin.place.hint')} />
 
             <SectionHeader title={t('admin.restaurantForm.forDiners')} />
@@ -111,6 +124,7 @@ export default function RestaurantFormScreen({restaurant}: PropsOf<'Admin/Restau
                 label={t('admin.restaurantForm.hours')}
             />
             <PhotoRow form={form} name="photoUrls" label={t('admin.restaurantForm.photos')} uploads={uploads} />
+            <ErrorsAbove control={form.fields.control} />
         </FormScreen>
     );
 }

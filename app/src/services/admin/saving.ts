@@ -1,7 +1,7 @@
 import {routes} from '@restaurant-discount/contract';
 
 import {confirmDestructive, showNotice} from '../../utils/dialogs';
-import {isUncertain} from '../../utils/failures';
+import {isRefusal, isUncertain} from '../../utils/failures';
 import {i18n} from '../../utils/i18n';
 import {invalidate} from '../queries/client';
 
@@ -50,7 +50,7 @@ interface Creation<Thing> {
 }
 
 /**
- * Creates a thing, and never a second one unasked. When the reply is lost, it looks for the thing on the server.
+ * Creates a thing, and never a second one unnoticed. When the reply is lost, it looks for the thing on the server.
  * It gives undefined if the admin backs out.
  */
 export async function createOnce<Thing extends {id: string}>(creation: Creation<Thing>): Promise<Thing | undefined> {
@@ -60,18 +60,31 @@ export async function createOnce<Thing extends {id: string}>(creation: Creation<
         return undefined;
     }
 
+    async function readNew(): Promise<Thing[]> {
+        const alike = await readAlike().catch(() => []);
+        return alike.filter(thing => earlier.every(({id}) => id !== thing.id));
+    }
+
+    /** An HTTP stack may resend a call by itself when its connection drops, and the server then makes a copy. */
+    async function warnOfCopies(made: Thing): Promise<Thing> {
+        if (name !== undefined && (await readNew()).length > 1) {
+            await showNotice(i18n.t('admin.copied.title', {name}), i18n.t('admin.copied.message'));
+        }
+        return made;
+    }
+
+    /** A resent batch is refused for the name that its first sending took. */
     async function findAfter(failure: unknown): Promise<Thing> {
+        const [made] = isUncertain(failure) || isRefusal(failure, 'batch_taken') ? await readNew() : [];
+        if (made) {
+            return made;
+        }
         if (isUncertain(failure)) {
-            const alike = await readAlike().catch(() => []);
-            const made = alike.find(thing => earlier.every(({id}) => id !== thing.id));
-            if (made) {
-                return made;
-            }
             await showNotice(i18n.t('admin.unconfirmed.title'), i18n.t('admin.unconfirmed.message'));
         }
         throw failure;
     }
-    return applied(create().catch(findAfter));
+    return applied(create().catch(findAfter).then(warnOfCopies));
 }
 
 function confirmSecond(name: string): Promise<boolean> {

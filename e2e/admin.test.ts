@@ -10,7 +10,7 @@ import {withBrowser} from './support/browser';
 describe.each([
     ['en', en],
     ['zh-TW', zhTW],
-])('the Admin tab in %s', (language, {admin: words, common, account, reviews}) => {
+])('the Admin tab in %s', (language, {admin: words, common, account, offers, reviews}) => {
     const {world, launchApp} = withBrowser();
     const {jobs} = words.home;
 
@@ -111,7 +111,7 @@ describe.each([
     test('acceptance check 8: closing a restaurant voids its offers', async () => {
         await world.restaurant({name: '鹽風烘焙所', pin: undefined});
         const restaurant = await world.restaurant({extraCategories: ['chain']});
-        const diner = await world.member();
+        const diner = await world.member({language});
         const redemption = await unlock(diner, await world.offer(restaurant, {stockRemaining: 5}));
         const app = await startJob(jobs.restaurants);
         await app.type(words.restaurants.search, '阿明');
@@ -123,6 +123,11 @@ describe.each([
         expect(await app.answerAlert(words.restaurant.close)).toContain(' 1 ');
         await app.see(words.restaurant.closed);
         expect([await stateOf(diner, redemption), await keysOf(diner)]).toEqual(['void', 3]);
+        const dinerApp = await launchApp({as: diner, language});
+        await dinerApp.openTab('offers');
+        await dinerApp.tap(offers.mine.segments.expired);
+        await dinerApp.see(offers.mine.void);
+        expect(await dinerApp.page.getByTestId('tab-admin').count()).toBe(0);
         await app.openTab('discover');
         await app.see('鹽風烘焙所');
         await app.gone('阿明火鍋');

@@ -52,6 +52,9 @@ test('Home warns until a campaign is active; a new one replaces it; stopping ask
     await save('Admin/Campaigns');
     expect(await activeCampaign()).toMatchObject({title: '春日便當', mealsGoal: 3000});
     expect((await asAdmin(world, 'campaigns')).items).toHaveLength(2);
+    await openTab('profile');
+    await see('0 of 3,000 meals');
+    await openTab('admin');
 
     await tap(/春日便當/);
     await setSwitch('Active', false);
@@ -140,5 +143,15 @@ test("a reset code is issued for a known e-mail, and sets that member's password
     expect((await world.guest.call('resetPassword', {body})).member.id).toBe(member.id);
     expect(storedText()).not.toContain(code.replace('-', ''));
     await tap('Done');
+    await arriveAt('Admin/Home');
+});
+
+test('Home leads to both moderation screens', async () => {
+    await startJob(world, 'Moderate reviews');
+    await arriveAt('Admin/Reviews');
+    await goBack();
+    await tap(/Refused words/);
+    await arriveAt('Admin/RefusedWords');
+    await tap('Cancel');
     await arriveAt('Admin/Home');
 });

@@ -49,7 +49,15 @@ test('a new offer is checked field by field, made once though its reply is lost,
         {kind: 'free_item', terms: '內用限定', rank: 1, validFrom: today, validTo: addDays(today, 7)},
     ]);
     await openTab('discover');
-    await see('招待毛豆');
+    await tap(/招待毛豆/);
+    await see('內用限定');
+
+    await openTab('admin');
+    await tap(/招待毛豆/);
+    await type('Terms', '外帶也適用');
+    await save('Admin/Restaurant');
+    await openTab('discover');
+    await see('外帶也適用');
 }, 240_000);
 
 test('a copy made by a resent call is pointed out', async () => {

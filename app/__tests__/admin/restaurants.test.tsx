@@ -1,3 +1,5 @@
+import {join} from 'node:path';
+
 import {asAdmin, enterPin, keysOf, start, stateOf, table, unlock} from '../../../server/__tests__/support/redeeming';
 import {
     answerAlert,
@@ -14,6 +16,7 @@ import {
     type,
     withStandin,
 } from '../support/app';
+import {picker} from '../support/doubles/pictures';
 import {edits, loseReply, manage, save, startJob} from './support';
 
 const world = withStandin();
@@ -99,6 +102,23 @@ test("an edit sends only what changed, so it keeps another admin's change", asyn
     await save('Admin/Restaurant');
     expect(edits()).toEqual([{phone: null, pin: '0001'}]);
     expect(await read(restaurant)).toMatchObject({phone: null, hours: '週一公休', name: restaurant.name});
+});
+
+test('an uploaded photo is saved with the restaurant, and can be removed', async () => {
+    const restaurant = await world.restaurant();
+    await manage(world, restaurant);
+    await tap(/Edit details/);
+    picker.paths = [join(__dirname, '../../assets/icons/tab-profile@3x.png')];
+    await tap('Add photos');
+    await answerAlert('Choose from library');
+    await see('1 / 10');
+    await save('Admin/Restaurant');
+    expect((await read(restaurant)).photoUrls).toEqual([expect.stringMatching(/^\/photos\//)]);
+
+    await tap(/Edit details/);
+    await tap('Remove photo 1');
+    await save('Admin/Restaurant');
+    expect((await read(restaurant)).photoUrls).toEqual([]);
 });
 
 test('an approximate pin is corrected with both coordinates, the right way round', async () => {
@@ -194,4 +214,12 @@ test('acceptance check 8: closing voids what is held and hides the restaurant; r
     await see('一家要關的店');
     expect(await stateOf(diner, redemption)).toBe('void');
     expect(phone.alerts).toEqual([]);
+
+    await launchApp({as: diner});
+    await openTab('offers');
+    await tap('Expired');
+    await see('Void');
+    await see('1 key returned');
+    await openTab('profile');
+    await see('3 keys');
 });

@@ -105,7 +105,7 @@ export const admin: Translation<typeof english> = {
         standings: {
             available: '上架中',
             upcoming: '尚未開始',
-            sold_out: '已兌完',
+            sold_out: '已兌換完畢',
             withdrawn: '已下架',
             ended: '已結束',
             unavailable: '目前無法解鎖',

@@ -7,38 +7,42 @@ import {EmptyState} from '../../components/EmptyState';
 import {LoadedList} from '../../components/loading/LoadedList';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
+import {useLargeText} from '../../components/useLargeText';
 import {useNavigator} from '../../navigation/hooks';
 import {downloadSheet} from '../../services/admin/cards';
 import {usePagedRoute} from '../../services/queries/hooks';
 import {formatDay, formatNumber} from '../../utils/formats';
 import {counted} from '../../utils/listingWords';
-import {useAct, useAddAction} from './hooks';
+import {useAddAction, useRowAction} from './hooks';
 
 function BatchRow({batch}: {batch: BatchView}): ReactElement {
     const {t} = useTranslation();
-    const download = useAct(() => downloadSheet(batch.id));
+    const download = useRowAction(() => downloadSheet(batch.id));
     const keys = t('common.keys', {count: batch.keys});
+    const stacked = useLargeText();
+    const button = (
+        <Button
+            compact
+            kind="outline"
+            icon="download"
+            title="CSV"
+            label={t('admin.batches.download', {name: batch.batch})}
+            busy={download.busy}
+            onPress={download.run}
+        />
+    );
     return (
         <Row
             title={batch.batch}
             subtitle={t('admin.batches.size', {...counted(batch.count), keys})}
-            right={
-                <Button
-                    compact
-                    kind="outline"
-                    icon="download"
-                    title="CSV"
-                    label={t('admin.batches.download', {name: batch.batch})}
-                    busy={download.busy}
-                    onPress={download.run}
-                />
-            }>
+            right={!stacked && button}>
             <Text variant="subtitle">
                 {t('admin.batches.activated', {
                     total: formatNumber(batch.redeemedCount),
                     day: formatDay(batch.createdAt),
                 })}
             </Text>
+            {stacked && button}
         </Row>
     );
 }

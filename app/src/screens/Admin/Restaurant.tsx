@@ -15,7 +15,7 @@ import {changeStatus} from '../../services/admin/restaurants';
 import {useRouteQuery} from '../../services/queries/hooks';
 import {useLanguage} from '../../stores/language';
 import {layout, spacing} from '../../styles/theme';
-import {useAct} from './hooks';
+import {useRowAction} from './hooks';
 import {OfferRow} from './OfferRow';
 
 function Overview({restaurant}: {restaurant: AdminRestaurantView}): ReactElement {
@@ -24,7 +24,7 @@ function Overview({restaurant}: {restaurant: AdminRestaurantView}): ReactElement
     const language = useLanguage();
     const {id, offers} = restaurant;
     const isOpen = restaurant.status === 'open';
-    const statusChange = useAct(() => changeStatus(id, isOpen ? 'closed' : 'open'));
+    const statusChange = useRowAction(() => changeStatus(id, isOpen ? 'closed' : 'open'));
     const edit = (focus?: 'pin' | 'lat'): Promise<void> => navigator.open('Admin/RestaurantForm', {restaurant, focus});
     const addOffer = (): Promise<void> => navigator.open('Admin/OfferForm', {restaurantId: id});
     const kinds = [restaurant.category, ...restaurant.extraCategories].map(kind => categoryLabels[kind][language]);

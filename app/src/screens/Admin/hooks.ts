@@ -12,7 +12,7 @@ export function useAddAction(label: string, onPress: () => void): {label: string
 }
 
 /** An act that has no form: it runs one at a time, and an alert tells of its failure. */
-export function useAct(act: () => Promise<void>): {run: () => Promise<void>; busy: boolean} {
+export function useRowAction(act: () => Promise<void>): {run: () => Promise<void>; busy: boolean} {
     const [busy, setBusy] = useState(false);
     const running = useRef(false);
 

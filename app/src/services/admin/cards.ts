@@ -1,7 +1,7 @@
 import {type BatchView, type Parsed, type Routes, routes} from '@restaurant-discount/contract';
-import {Linking} from 'react-native';
 
 import {callApi} from '../../utils/api/client';
+import {openLink} from '../../utils/links';
 import {settings} from '../../utils/settings';
 import {createOnce} from './saving';
 
@@ -18,5 +18,5 @@ export function addBatch(body: Parsed<Routes['createCards'], 'body'>): Promise<B
 /** The browser downloads the printer's CSV, so the codes are never kept by the app. */
 export async function downloadSheet(id: string): Promise<void> {
     const {url} = await callApi(routes.cardSheetLink, {params: {id}});
-    await Linking.openURL(settings.apiUrl + url);
+    await openLink(settings.apiUrl + url);
 }

@@ -78,6 +78,8 @@ describe.each([
         await (await chooser).setFiles({name: 'door.jpg', mimeType: 'image/jpeg', buffer});
         await app.see('1 / 10');
         await inspect(app, 'restaurant-photos');
+        // Chromium resends a call by itself when a kept-alive connection drops.
+        await world.fault('/admin/restaurants', 'drop');
         await save(app, 'Admin/Restaurant');
 
         await app.tap(words.restaurant.correct);
@@ -93,7 +95,8 @@ describe.each([
         await app.type(words.lastDay, validTo);
         await app.type(words.offerForm.stock, '5');
         await save(app, 'Admin/Restaurant');
-        const [listed] = (await world.guest.call('catalogue')).items;
+        const [listed, ...copies] = (await world.guest.call('catalogue')).items;
+        expect(copies).toEqual([]);
         expect(listed).toMatchObject({lat: 25.0418, photoUrl: expect.stringMatching(/^\/photos\//)});
         const diner = await world.member();
         const redemption = await unlock(diner, listed.bestOffer);

@@ -18,7 +18,7 @@ import {
     waitFor,
     withStandin,
 } from '../support/app';
-import {loseReply, pickDay, resend, save, setSwitch, startJob} from './support';
+import {pickDay, resend, save, setSwitch, startJob} from './support';
 
 const world = withStandin();
 
@@ -44,7 +44,7 @@ test('Home warns until a campaign is active; a new one replaces it; stopping ask
     await see(/^This replaces the active campaign, “寒冬送暖”/);
     await type('Title', '春日便當');
     await type('Goal', '2000');
-    loseReply(world, '/admin/campaigns');
+    resend(world, '/admin/campaigns');
     await tap('Start campaign');
     await see('Ended');
     await tap(/春日便當/);
@@ -135,6 +135,7 @@ test("a reset code is issued for a known e-mail, and sets that member's password
     await tap('Issue a code');
     await see(/^No member has this e-mail/);
     await type('E-mail', member.email.toUpperCase());
+    resend(world, '/admin/reset-codes');
     await tap('Issue a code');
     await see(`Code for ${member.displayName}`);
     const code = (await see(/^\w{4}-\w{4}$/)).props.children;

@@ -60,15 +60,14 @@ test('a new offer is checked field by field, made once though its reply is lost,
     await see('外帶也適用');
 }, 240_000);
 
-test('a copy made by a resent call is pointed out', async () => {
+test('a create that arrives twice makes one offer', async () => {
     const restaurant = await world.restaurant();
     await manage(world, restaurant);
     await tap('Add an offer');
     await type('Title', '招待毛豆');
     resend(world, `/admin/restaurants/${restaurant.id}/offers`);
-    await tap('Save');
-    expect((await answerAlert('OK')).title).toBe('“招待毛豆” was saved twice');
-    await arriveAt('Admin/Restaurant');
+    await save('Admin/Restaurant');
+    expect((await asAdmin(world, 'adminRestaurant', {id: restaurant.id})).offers).toHaveLength(1);
 });
 
 test('a stale form restores no sold stock', async () => {

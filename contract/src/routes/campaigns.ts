@@ -43,6 +43,7 @@ export const campaignRoutes = {
         summary: 'Start a campaign, in place of the active one',
         access: 'admin',
         body: campaignInput,
+        idempotent: true,
         status: 201,
         reply: campaignView,
     },

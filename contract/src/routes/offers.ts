@@ -54,6 +54,7 @@ export const offerRoutes = {
         access: 'admin',
         params: idParam,
         body: offerInput,
+        idempotent: true,
         status: 201,
         reply: adminOfferView,
     },

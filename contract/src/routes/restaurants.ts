@@ -149,6 +149,7 @@ export const restaurantRoutes = {
         summary: 'Add a restaurant. Its address is geocoded unless coordinates are given',
         access: 'admin',
         body: restaurantInput,
+        idempotent: true,
         status: 201,
         reply: adminRestaurantView,
     },

@@ -8,6 +8,8 @@ export function serveCampaigns(api: Api): void {
 
     api.serve(routes.campaign, async () => ({campaign: await readActiveCampaign(ctx)}));
     api.serve(routes.campaigns, ({query}) => listCampaigns(ctx, query.after));
-    api.serve(routes.createCampaign, ({body}) => createCampaign(ctx, body));
+    api.serve(routes.createCampaign, ({caller, body, idempotencyKey}) =>
+        createCampaign(ctx, body, {caller, idempotencyKey}),
+    );
     api.serve(routes.editCampaign, ({params, body}) => editCampaign(ctx, params.id, body));
 }

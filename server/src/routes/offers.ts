@@ -6,6 +6,8 @@ import type {Api} from './Api';
 export function serveOffers(api: Api): void {
     const {ctx} = api;
 
-    api.serve(routes.createOffer, ({params, body}) => createOffer(ctx, params.id, body));
+    api.serve(routes.createOffer, ({caller, params, body, idempotencyKey}) =>
+        createOffer(ctx, params.id, body, {caller, idempotencyKey}),
+    );
     api.serve(routes.editOffer, ({params, body}) => editOffer(ctx, params.id, body));
 }

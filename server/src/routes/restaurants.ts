@@ -36,8 +36,8 @@ export function serveRestaurants(api: Api): void {
     api.serve(routes.restaurant, ({caller, params}) => readDetail(ctx, caller, params.id));
     api.serve(routes.adminRestaurants, ({query}) => listRestaurantsForAdmin(ctx, query));
     api.serve(routes.adminRestaurant, ({params}) => readRestaurantForAdmin(ctx, params.id));
-    api.serve(routes.createRestaurant, async ({caller, body}) =>
-        readRestaurantForAdmin(ctx, await createRestaurant(ctx, caller, body)),
+    api.serve(routes.createRestaurant, async ({caller, body, idempotencyKey}) =>
+        readRestaurantForAdmin(ctx, await createRestaurant(ctx, caller, body, idempotencyKey)),
     );
     api.serve(routes.editRestaurant, async ({caller, params, body}) => {
         await editRestaurant(ctx, caller, params.id, body);

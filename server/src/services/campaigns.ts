@@ -14,6 +14,7 @@ import type {Context} from '../utils/context';
 import type {Sql} from '../utils/database/Database';
 import {pageRows, readCursor, toPage} from '../utils/paging';
 import {found, invalid} from '../utils/refusals';
+import {type Attempt, transactOnce} from './receipts';
 
 /** Makes room for another active campaign. The table lock also holds back uses, so that none falls between the two. */
 async function stopActiveCampaign(sql: Sql): Promise<void> {
@@ -49,10 +50,11 @@ export async function listCampaigns(ctx: Context, after: string | undefined): Pr
 export async function createCampaign(
     ctx: Context,
     input: Parsed<Routes['createCampaign'], 'body'>,
+    attempt?: Attempt,
 ): Promise<CampaignView> {
     const today = taipeiDay(ctx.clock());
-    checkLastDay(input.endsAt, today);
-    return ctx.db.transaction(async sql => {
+    return transactOnce(ctx, 'campaign', attempt, async sql => {
+        checkLastDay(input.endsAt, today);
         await stopActiveCampaign(sql);
         const campaign = sql.manager.create(Campaign, {...input, mealsCount: 0, active: true});
         return toCampaignView(await sql.manager.save(campaign), today);

@@ -1,5 +1,8 @@
-import type {Context} from '../utils/context';
+import type {Member} from '../entities/Member';
+import type {Caller, Context} from '../utils/context';
+import type {Sql} from '../utils/database/Database';
 import {digest} from '../utils/hashing';
+import {ownRow} from './accounts/members';
 
 /*
  * Idempotency. A call that changes something writes its outcome as a receipt, in the same transaction and under the
@@ -23,4 +26,44 @@ export function receiptSql(memberId: string, key: string): string {
 export function keepReceiptSql(memberId: string, key: string, now: string): string {
     return `INSERT INTO receipt SELECT ${memberId}, ${key}, outcome, ${now}::timestamptz + ${keptFor}
         FROM done WHERE ${key}::text IS NOT NULL`;
+}
+
+/** The outcome that a member's key has had, if it has had one. */
+export async function readReceipt<Outcome>(sql: Sql, caller: Caller, key: string | null): Promise<Outcome | undefined> {
+    if (key === null) {
+        return undefined;
+    }
+    const text = `SELECT ${receiptSql('$1', '$2')} AS outcome`;
+    return (await sql.rows<{outcome: Outcome | null}>(text, [caller.id, key]))[0]?.outcome ?? undefined;
+}
+
+/** Who makes a call, and the Idempotency-Key that it carries. */
+export interface Attempt {
+    caller: Caller;
+    idempotencyKey?: string;
+}
+
+/** Runs work in a transaction, once for each key: a repeat, even at the same moment, gets the first outcome. */
+export function transactOnce<Outcome>(
+    ctx: Context,
+    path: string,
+    attempt: Attempt | undefined,
+    work: (sql: Sql) => Promise<Outcome>,
+): Promise<Outcome> {
+    const key = receiptKey(ctx, path, attempt?.idempotencyKey);
+    if (!attempt || key === null) {
+        return ctx.db.transaction(work);
+    }
+    const {caller} = attempt;
+    return ctx.db.transaction(async sql => {
+        ownRow(await sql.rows<Member>('SELECT * FROM member WHERE id = $1 FOR NO KEY UPDATE', [caller.id]));
+        const earlier = await readReceipt<Outcome>(sql, caller, key);
+        if (earlier !== undefined) {
+            return earlier;
+        }
+        const outcome = await work(sql);
+        const keep = `WITH done AS (SELECT $4::json AS outcome) ${keepReceiptSql('$1', '$2', '$3')}`;
+        await sql.rows(keep, [caller.id, key, ctx.clock(), JSON.stringify(outcome)]);
+        return outcome;
+    });
 }

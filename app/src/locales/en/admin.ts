@@ -9,10 +9,6 @@ export const admin = {
         message: 'If an earlier try seemed to fail, it was saved after all. Add a second one only if you mean to.',
         confirm: 'Add a second',
     },
-    copied: {
-        title: '“{{name}}” was saved twice',
-        message: 'The connection dropped while saving. Close or withdraw one of the two.',
-    },
     unconfirmed: {
         title: 'It may have been saved',
         message: 'No answer came. Try again without changing anything, and you will be told if it already exists.',

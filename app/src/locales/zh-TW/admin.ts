@@ -12,7 +12,6 @@ export const admin: Translation<typeof english> = {
         message: '如果先前看似儲存失敗，其實已經成功了。確定需要第二筆，再繼續新增。',
         confirm: '仍要新增',
     },
-    copied: {title: '「{{name}}」重複儲存了', message: '儲存時連線中斷。請將其中一筆設為停業或下架。'},
     unconfirmed: {
         title: '資料可能已經儲存',
         message: '伺服器沒有回應。請不要修改內容，直接再試一次；如果資料已經存在，會先告訴你。',

@@ -26,7 +26,7 @@ export function addCampaign(values: CampaignValues): Promise<CampaignView | unde
             const {campaign} = await callApi(routes.campaign);
             return campaign?.title === values.title ? [campaign] : [];
         },
-        create: () => callApi(routes.createCampaign, {body: values}),
+        create: idempotencyKey => callApi(routes.createCampaign, {idempotencyKey, body: values}),
     });
 }
 

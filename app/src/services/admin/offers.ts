@@ -38,7 +38,8 @@ export function addOffer(restaurantId: string, values: OfferValues): Promise<Adm
     return createOnce({
         name: values.title,
         readAlike: async () => (await readRestaurant(restaurantId)).offers.filter(isAlike),
-        create: () => callApi(routes.createOffer, {params: {id: restaurantId}, body: values}),
+        create: idempotencyKey =>
+            callApi(routes.createOffer, {idempotencyKey, params: {id: restaurantId}, body: values}),
     });
 }
 

@@ -55,7 +55,8 @@ export function addRestaurant(values: RestaurantValues): Promise<AdminRestaurant
     return createOnce<AdminRestaurantItem>({
         name,
         readAlike: async () => (await readNamesakes(name)).filter(item => item.address === address),
-        create: () => callApi(routes.createRestaurant, {body: {...values, pin: pin ?? undefined}}),
+        create: idempotencyKey =>
+            callApi(routes.createRestaurant, {idempotencyKey, body: {...values, pin: pin ?? undefined}}),
     });
 }
 

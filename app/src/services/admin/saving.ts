@@ -1,5 +1,6 @@
 import {routes} from '@restaurant-discount/contract';
 
+import {newIdempotencyKey} from '../../utils/api/idempotency';
 import {confirmDestructive, showNotice} from '../../utils/dialogs';
 import {isRefusal, isUncertain} from '../../utils/failures';
 import {i18n} from '../../utils/i18n';
@@ -42,7 +43,8 @@ export function changedFields<Values extends object>(
 }
 
 interface Creation<Thing> {
-    create: () => Promise<Thing>;
+    /** The key guards against an HTTP stack that resends the call by itself when its connection drops. */
+    create: (idempotencyKey: string) => Promise<Thing>;
     /** Reads the things on the server that look like the new one. */
     readAlike: () => Promise<Thing[]>;
     /** Its name, for asking before a second one is made. Left out where the server refuses a second one. */
@@ -50,7 +52,7 @@ interface Creation<Thing> {
 }
 
 /**
- * Creates a thing, and never a second one unnoticed. When the reply is lost, it looks for the thing on the server.
+ * Creates a thing, and never a second one unasked. When the reply is lost, it looks for the thing on the server.
  * It gives undefined if the admin backs out.
  */
 export async function createOnce<Thing extends {id: string}>(creation: Creation<Thing>): Promise<Thing | undefined> {
@@ -60,22 +62,11 @@ export async function createOnce<Thing extends {id: string}>(creation: Creation<
         return undefined;
     }
 
-    async function readNew(): Promise<Thing[]> {
-        const alike = await readAlike().catch(() => []);
-        return alike.filter(thing => earlier.every(({id}) => id !== thing.id));
-    }
-
-    /** An HTTP stack may resend a call by itself when its connection drops, and the server then makes a copy. */
-    async function warnOfCopies(made: Thing): Promise<Thing> {
-        if (name !== undefined && (await readNew()).length > 1) {
-            await showNotice(i18n.t('admin.copied.title', {name}), i18n.t('admin.copied.message'));
-        }
-        return made;
-    }
-
     /** A resent batch is refused for the name that its first sending took. */
     async function findAfter(failure: unknown): Promise<Thing> {
-        const [made] = isUncertain(failure) || isRefusal(failure, 'batch_taken') ? await readNew() : [];
+        const mayExist = isUncertain(failure) || isRefusal(failure, 'batch_taken');
+        const alike = mayExist ? await readAlike().catch(() => []) : [];
+        const made = alike.find(thing => earlier.every(({id}) => id !== thing.id));
         if (made) {
             return made;
         }
@@ -84,7 +75,7 @@ export async function createOnce<Thing extends {id: string}>(creation: Creation<
         }
         throw failure;
     }
-    return applied(create().catch(findAfter).then(warnOfCopies));
+    return applied(create(newIdempotencyKey()).catch(findAfter));
 }
 
 function confirmSecond(name: string): Promise<boolean> {

@@ -6,7 +6,7 @@ import type {Caller, Context} from '../../utils/context';
 import type {Sql} from '../../utils/database/Database';
 import {Refusal} from '../../utils/refusals';
 import {ownRow} from '../accounts/members';
-import {keepReceiptSql, receiptKey, receiptSql} from '../receipts';
+import {keepReceiptSql, readReceipt, receiptKey} from '../receipts';
 import {throttle} from '../throttle';
 
 type Activation = Reply<Routes['activateCard']>;
@@ -26,11 +26,6 @@ const activateSql = `
     ), kept AS (${keepReceiptSql('$1', '$4', '$3')})
     SELECT outcome FROM done`;
 
-async function readReceipt(sql: Sql, caller: Caller, key: string | null): Promise<Activation | null | undefined> {
-    const text = `SELECT ${receiptSql('$1', '$2')} AS outcome`;
-    return key === null ? null : (await sql.rows<{outcome: Activation | null}>(text, [caller.id, key]))[0]?.outcome;
-}
-
 async function redeem(sql: Sql, caller: Caller, code: string, key: string | null, now: Date): Promise<Activation> {
     const [done] = await sql.rows<{outcome: Activation}>(activateSql, [caller.id, code, now, key]);
     if (!done) {
@@ -47,14 +42,14 @@ export async function activateCard(
     idempotencyKey?: string,
 ): Promise<Activation> {
     const key = receiptKey(ctx, 'card', idempotencyKey);
-    const earlier = await readReceipt(ctx.db, caller, key);
+    const earlier = await readReceipt<Activation>(ctx.db, caller, key);
     if (earlier) {
         return earlier;
     }
     const forgive = await throttle(ctx, 'activateCard', caller.id);
     const activation = await ctx.db.transaction(async sql => {
         ownRow(await sql.rows<Member>('SELECT * FROM member WHERE id = $1 FOR NO KEY UPDATE', [caller.id]));
-        return (await readReceipt(sql, caller, key)) ?? redeem(sql, caller, code, key, ctx.clock());
+        return (await readReceipt<Activation>(sql, caller, key)) ?? redeem(sql, caller, code, key, ctx.clock());
     });
     await forgive();
     return activation;

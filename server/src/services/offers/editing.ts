@@ -11,6 +11,7 @@ import {Offer} from '../../entities/Offer';
 import {type OfferRow, toAdminOfferView} from '../../factories/offers';
 import type {Context} from '../../utils/context';
 import {found, invalid} from '../../utils/refusals';
+import {type Attempt, transactOnce} from '../receipts';
 import {heldCountSql, moveLastDay, voidHeld} from '../redemptions/held';
 import {lockRestaurant} from '../restaurants/editing';
 import {availabilitySql} from './availability';
@@ -21,22 +22,36 @@ function checkDays(validFrom: string, validTo: string): void {
     }
 }
 
+const insertSql = `
+    WITH o AS (
+        INSERT INTO offer ("restaurantId", title, terms, kind, "keyCost", "stockRemaining", "validFrom", "validTo", rank)
+        SELECT id, $2, $3, $4, $5, $6, $7, $8, $9 FROM restaurant WHERE id = $1 RETURNING *
+    )
+    SELECT o.*, ${availabilitySql('$10')} AS availability FROM o JOIN restaurant r ON r.id = o."restaurantId"`;
+
 export async function createOffer(
     ctx: Context,
     restaurantId: string,
     input: Parsed<Routes['createOffer'], 'body'>,
+    attempt?: Attempt,
 ): Promise<AdminOfferView> {
     const {title, terms, kind, keyCost = 1, stockRemaining, validFrom, validTo, rank} = input;
     checkDays(validFrom, validTo);
-    const [offer] = await ctx.db.rows<OfferRow>(
-        `WITH o AS (
-             INSERT INTO offer ("restaurantId", title, terms, kind, "keyCost", "stockRemaining", "validFrom", "validTo", rank)
-             SELECT id, $2, $3, $4, $5, $6, $7, $8, $9 FROM restaurant WHERE id = $1 RETURNING *
-         )
-         SELECT o.*, ${availabilitySql('$10')} AS availability FROM o JOIN restaurant r ON r.id = o."restaurantId"`,
-        [restaurantId, title, terms, kind, keyCost, stockRemaining, validFrom, validTo, rank, taipeiDay(ctx.clock())],
-    );
-    return toAdminOfferView({...found(offer), heldCount: 0});
+    return transactOnce(ctx, `offer ${restaurantId}`, attempt, async sql => {
+        const [offer] = await sql.rows<OfferRow>(insertSql, [
+            restaurantId,
+            title,
+            terms,
+            kind,
+            keyCost,
+            stockRemaining,
+            validFrom,
+            validTo,
+            rank,
+            taipeiDay(ctx.clock()),
+        ]);
+        return toAdminOfferView({...found(offer), heldCount: 0});
+    });
 }
 
 const adminOfferSql = `

@@ -7,6 +7,7 @@ import {hashPin} from '../../utils/hashing';
 import {found} from '../../utils/refusals';
 import {locate} from '../geocoding';
 import {setRestaurantPhotos} from '../photos/attaching';
+import {transactOnce} from '../receipts';
 import {voidHeld} from '../redemptions/held';
 import {clearPinLocks} from '../redemptions/pin';
 
@@ -36,9 +37,14 @@ export async function newRestaurantRow(ctx: Context, sql: Sql, input: Restaurant
 }
 
 /** Returns the new restaurant's id. */
-export async function createRestaurant(ctx: Context, admin: Caller, input: RestaurantInput): Promise<string> {
+export async function createRestaurant(
+    ctx: Context,
+    admin: Caller,
+    input: RestaurantInput,
+    idempotencyKey?: string,
+): Promise<string> {
     const row = await newRestaurantRow(ctx, ctx.db, input);
-    return ctx.db.transaction(async sql => {
+    return transactOnce(ctx, 'restaurant', {caller: admin, idempotencyKey}, async sql => {
         const {id} = await sql.manager.save(sql.manager.create(Restaurant, row));
         await setRestaurantPhotos(sql, id, admin.id, row.photoUrls);
         return id;

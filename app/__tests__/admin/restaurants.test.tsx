@@ -109,7 +109,7 @@ test('an uploaded photo is saved with the restaurant, and can be removed', async
     await manage(world, restaurant);
     await tap(/Edit details/);
     picker.paths = [join(__dirname, '../../assets/icons/tab-profile@3x.png')];
-    await tap('Add photos');
+    await tap(/Add photos/);
     await answerAlert('Choose from library');
     await see('1 / 10');
     await save('Admin/Restaurant');

@@ -39,8 +39,16 @@ describe.each([
         await typePin(app, '34');
         await look(app, 'use-wrong', words.pin.wrong);
 
-        await app.page.route(/redemptions|health/, route => route.abort());
+        let endCheck;
+        const checkEnded = new Promise(resolve => (endCheck = resolve));
+        await app.page.route(/redemptions|health/, async route => {
+            await (route.request().method() === 'GET' && checkEnded);
+            await route.abort();
+        });
         await typePin(app, wrongPin);
+        await app.see(words.act.checking);
+        await app.screenshot('offers-use-checking');
+        endCheck();
         await look(app, 'use-unsure', words.act.unsure);
         await app.page.unrouteAll();
 
@@ -51,6 +59,10 @@ describe.each([
 
         await passTime(world, app, 600);
         await look(app, 'use-timed-out', words.use.timedOut);
+        const noPin = {status: 409, json: {error: {code: 'unavailable', message: ''}}};
+        await app.page.route('**/start', route => route.fulfill(noPin), {times: 1});
+        await app.tap(words.use.again);
+        await look(app, 'use-no-pin', words.use.noPin);
         await app.tap(words.use.again);
         for (let miss = 0; miss < 4; miss++) {
             await typePin(app, wrongPin);
@@ -76,6 +88,16 @@ describe.each([
         await openRestaurant(app, restaurant);
         await app.screen.getByTestId('offer').last().scrollIntoViewIfNeeded();
         await look(app, 'detail', words.buttons.soldOut);
+        await app.tap(words.buttons.unlock);
+        await app.see(words.unlock.noRefund);
+        await app.page.route(
+            '**/unlock',
+            route => route.fulfill({status: 409, json: {error: {code: 'no_stock', message: ''}}}),
+            {times: 1},
+        );
+        await app.tap(words.unlock.confirm);
+        await look(app, 'unlock-sold-out', words.unlock.soldOut);
+        await app.tap(words.unlock.others);
         await app.tap(words.buttons.unlock);
         await look(app, 'unlock', words.unlock.noRefund);
         await editOffer(world, offer, {keyCost: 4});
@@ -125,6 +147,9 @@ describe.each([
         await look(app, 'mine-expired', words.mine.void);
         await app.tap(words.mine.void);
         await look(app, 'use-void', words.use.void);
+        await app.tap(common.close);
+        await app.tap('午間套餐八折');
+        await look(app, 'use-expired', words.use.expired);
         await app.tap(common.close);
         await app.tap(words.keys.title);
         await look(app, 'keys', words.keys.reasons.void);

@@ -26,6 +26,7 @@ import {
     loseSignalAfter,
     openDetail,
     openSheet,
+    readsFinished,
     stockOf,
     table,
     unlock,
@@ -120,7 +121,7 @@ describe('when things change under an open sheet', () => {
         const set = await table(world, offerFields);
         await openSheet(set);
         await see('Unlock costs 1 key; you have 3.');
-        await waitFor(() => expect(phone.calls.filter(({status}) => !status)).toEqual([]));
+        await readsFinished();
         await change(set);
         await tap('Confirm');
         await waitFor(() => expect(callsTo('/unlock')[0].status).toBe(409));

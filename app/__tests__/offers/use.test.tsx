@@ -23,6 +23,7 @@ import {
     callsTo,
     keysOf,
     openKeypad,
+    readsFinished,
     stateOf,
     table,
     textOf,
@@ -32,6 +33,8 @@ import {
 } from '../support/offers';
 
 const world = withStandin();
+
+afterEach(() => jest.restoreAllMocks());
 
 test('the right PIN stamps the offer, donates a meal and returns to My Offers', async () => {
     await world.setClock('2027-03-01T11:00:00Z');
@@ -74,7 +77,7 @@ test('the right PIN stamps the offer, donates a meal and returns to My Offers', 
 
 test("on a phone 7 minutes fast the window follows the server's clock, then returns the offer for no key", async () => {
     await world.setClock('2027-03-01T11:00:00Z');
-    phone.clockError = Date.parse('2027-03-01T11:07:00Z') - Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => Date.parse('2027-03-01T11:07:00Z') + phone.clockError);
     const set = await table(world);
     const {code} = await openKeypad(set);
 
@@ -85,7 +88,7 @@ test("on a phone 7 minutes fast the window follows the server's clock, then retu
     }
     await comeBackAfter(240);
     await see('6:00');
-    expect(textOf('clock')).toMatch(/^19:04:/);
+    expect(textOf('clock')).toBe('19:04:00');
     await comeBackAfter(420);
     await see('Time ran out');
     expect(screen.queryByTestId('countdown')).toBeNull();
@@ -209,7 +212,7 @@ test('a tick redraws the clock and the countdown, and nothing else', async () =>
         const before = textOf('clock');
         await waitFor(() => expect(textOf('clock')).not.toBe(before));
     };
-    await waitFor(() => expect(phone.calls.filter(({status}) => !status)).toEqual([]));
+    await readsFinished();
     await tick();
     await tick();
     drawn.mockClear();

@@ -1,5 +1,5 @@
 import {unlock} from '../../../server/__tests__/support/redeeming';
-import {arriveAt, fireEvent, launchApp, openScreen, openTab, phone, screen, see, tap} from './app';
+import {appModule, arriveAt, fireEvent, launchApp, openScreen, openTab, phone, screen, see, tap, waitFor} from './app';
 
 export * from '../../../server/__tests__/support/redeeming';
 
@@ -8,6 +8,10 @@ export const textOf = testID => screen.getByTestId(testID).props.children;
 export const callsTo = ending => phone.calls.filter(({method, path}) => method === 'POST' && path.endsWith(ending));
 
 export const button = name => screen.findByRole('button', {name});
+
+export function readsFinished() {
+    return waitFor(() => expect(appModule('services/queries/client').queryClient.isFetching()).toBe(0));
+}
 
 export async function typePin(digits) {
     for (const digit of digits) {

@@ -66,6 +66,11 @@ export async function buildApp(ctx: Context, options: AppOptions = {}): Promise<
         await app.register(rateLimit, {
             max: callsAMinute,
             timeWindow: 60_000,
+            addHeadersOnExceeding: {
+                'x-ratelimit-limit': false,
+                'x-ratelimit-remaining': false,
+                'x-ratelimit-reset': false,
+            },
             errorResponseBuilder: (_request, {ttl}) =>
                 new Refusal('rate_limited', {retryAfterSeconds: Math.ceil(ttl / 1000)}),
         });

@@ -90,17 +90,18 @@ export class CatalogueCache {
         // A new day changes every best offer, and a version that fell means a restored backup.
         const since = last?.day === day && last.version < version ? last.version : 0;
         this.packed = undefined;
-        await this.loadChanges(since, day);
-
-        const sorted = [...this.entries].sort(([, a], [, b]) => byName(a.name, b.name) || a.id - b.id);
-        this.entries = new Map(sorted);
+        if (await this.loadChanges(since, day)) {
+            this.entries = new Map([...this.entries].sort(([, a], [, b]) => byName(a.name, b.name) || a.id - b.id));
+        }
         const gzipped = await buffer(Readable.from(jsonParts(day, [...this.entries.values()])).pipe(createGzip()));
         const etag = `W/"${createHash('sha256').update(gzipped).digest('base64url').slice(0, 22)}"`;
         return (this.packed = {version, day, etag, gzipped});
     }
 
-    private async loadChanges(since: number, day: string): Promise<void> {
+    /** Answers whether a name is new, so that the order must be worked out again. */
+    private async loadChanges(since: number, day: string): Promise<boolean> {
         const {db} = this.ctx;
+        let named = false;
         if (since === 0) {
             this.entries.clear();
         }
@@ -112,6 +113,7 @@ export class CatalogueCache {
             const ids = changes.slice(start, start + batchRows).map(change => change.id);
             for (const row of await db.rows<CatalogueRow>(changedRowsSql, [ids, day])) {
                 if (row.status === 'open') {
+                    named ||= this.entries.get(row.id)?.name !== row.name;
                     const json = JSON.stringify(toCatalogueItem(row));
                     this.entries.set(row.id, {id: Number(row.id), name: row.name, json});
                 } else {
@@ -119,5 +121,6 @@ export class CatalogueCache {
                 }
             }
         }
+        return named;
     }
 }

@@ -21,11 +21,12 @@ export interface PackedCatalogue {
 interface Entry {
     id: number;
     name: string;
+    /** UTF-8 bytes, one to a character. A string with any Chinese in it would take two bytes for every character. */
     json: string;
 }
 
 /** Rows are read and packed in batches, so that a large catalogue neither fills the memory nor stalls other calls. */
-const batchRows = 1000;
+const batchRows = 250;
 
 const changedRowsSql = `
     SELECT r.*, (
@@ -39,11 +40,11 @@ const changedRowsSql = `
 
 const byName = new Intl.Collator('zh-TW').compare;
 
-function* jsonParts(day: string, entries: Entry[]): Generator<string> {
+function* jsonParts(day: string, entries: Entry[]): Generator<string | Buffer> {
     yield `{"day":"${day}","items":[`;
     for (let start = 0; start < entries.length; start += batchRows) {
         const batch = entries.slice(start, start + batchRows).map(entry => entry.json);
-        yield (start > 0 ? ',' : '') + batch.join(',');
+        yield Buffer.from((start > 0 ? ',' : '') + batch.join(','), 'latin1');
     }
     yield ']}';
 }
@@ -114,7 +115,7 @@ export class CatalogueCache {
             for (const row of await db.rows<CatalogueRow>(changedRowsSql, [ids, day])) {
                 if (row.status === 'open') {
                     named ||= this.entries.get(row.id)?.name !== row.name;
-                    const json = JSON.stringify(toCatalogueItem(row));
+                    const json = Buffer.from(JSON.stringify(toCatalogueItem(row))).toString('latin1');
                     this.entries.set(row.id, {id: Number(row.id), name: row.name, json});
                 } else {
                     this.entries.delete(row.id);

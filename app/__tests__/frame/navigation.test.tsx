@@ -1,3 +1,5 @@
+import {screen as everything} from '@testing-library/react-native';
+
 import {
     appModule,
     arriveAt,
@@ -95,4 +97,25 @@ test('a sheet closes by its button, and gives way to a pushed screen', async () 
     await openScreen('Reviews/Mine');
     await goBack();
     await arriveAt('Restaurants/Discover');
+});
+
+test('screen readers skip the screen under a sheet', async () => {
+    await launchApp();
+    const search = await screen.findByRole('searchbox');
+    await openScreen('Restaurants/Filter');
+    await arriveAt('Restaurants/Filter');
+    expect(everything.queryAllByRole('searchbox', {includeHiddenElements: true})).toContain(search);
+    expect(everything.queryAllByRole('searchbox')).toHaveLength(0);
+
+    await tap('Close');
+    await screen.findByRole('searchbox');
+});
+
+test('a call that the navigation library never answers does not stop later ones', async () => {
+    await launchApp();
+    const {Navigation} = require('react-native-navigation');
+    jest.spyOn(Navigation, 'push').mockReturnValueOnce(new Promise(() => {}));
+    void openScreen('Reviews/Mine');
+    void openScreen('Account/SignIn');
+    await arriveAt('Account/SignIn');
 });

@@ -67,7 +67,10 @@ export function Sheet({title, onDismiss, locked = false, footer, children}: Prop
             <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
                 <Pressable tabIndex={-1} disabled={locked} onPress={dismiss} style={layout.fill} testID="sheet-scrim" />
             </Animated.View>
-            <Animated.View accessibilityViewIsModal style={[styles.panel, {paddingBottom: bottom}, panelStyle]}>
+            <Animated.View
+                accessibilityViewIsModal
+                onAccessibilityEscape={locked ? undefined : dismiss}
+                style={[styles.panel, {paddingBottom: bottom}, panelStyle]}>
                 <GestureDetector gesture={drag(true)}>
                     <View collapsable={false} testID="sheet-handle">
                         <View style={styles.handle} />

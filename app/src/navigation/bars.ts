@@ -17,6 +17,12 @@ export interface Bar {
     action?: BarAction;
     /** Asked before Cancel or Back leaves the screen. */
     mayLeave?: () => boolean | Promise<boolean>;
+    /** The modal's task is done, so there is nothing left to cancel. */
+    finished?: boolean;
+}
+
+export function leaveLabel(finished: boolean | undefined): 'common.close' | 'common.cancel' {
+    return finished ? 'common.close' : 'common.cancel';
 }
 
 const useBars = create<Record<string, Bar | undefined>>(() => ({}));

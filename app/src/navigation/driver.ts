@@ -1,5 +1,6 @@
 import {Navigation} from 'react-native-navigation';
 
+import {withDeadline} from '../utils/api/deadline';
 import {reportError} from '../utils/crashReports';
 import {barOf} from './bars';
 import type {Command, Driver} from './definitions';
@@ -9,6 +10,9 @@ import {nativeScreen, noteClosed} from './native/NativeScreen';
 import {actionButtonId, baseOptions, tabOptions} from './native/options';
 
 type Step = () => unknown;
+
+/** Android never answers a call that comes while its activity is gone, and one such would hold up all later ones. */
+const stepMilliseconds = 5000;
 
 let queue: Promise<unknown> = Promise.resolve();
 
@@ -62,7 +66,7 @@ export const driver: Driver = {
     // One step at a time: iOS drops a modal that is shown while another is still closing.
     async perform(command) {
         for (const step of stepsOf(command)) {
-            queue = queue.then(step).catch(reportError);
+            queue = queue.then(() => withDeadline(stepMilliseconds, undefined, async () => step())).catch(reportError);
         }
         await queue;
     },

@@ -46,6 +46,15 @@ export function useTitle(title: string | undefined): void {
     }, [key, title]);
 }
 
+/** Once a modal's task is done, its Cancel reads Close. */
+export function useFinished(finished: boolean): void {
+    const key = useContext(ScreenKey);
+    useEffect(() => {
+        changeBar(key, {finished});
+        return () => changeBar(key, {finished: undefined});
+    }, [key, finished]);
+}
+
 /** Puts a button at the top right. */
 export function useBarAction(action: BarAction | undefined): void {
     const key = useContext(ScreenKey);

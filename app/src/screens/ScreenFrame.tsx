@@ -2,6 +2,7 @@ import {ThemeProvider} from '@rneui/themed';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {createElement, memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 
@@ -50,9 +51,12 @@ export function ScreenFrame({entry}: {entry: Entry}): ReactElement {
                     <ThemeProvider theme={kitTheme}>
                         <ScreenKey value={entry.key}>
                             <ScreenShown value={shown}>
-                                <ErrorBoundary fallback={crashed}>
-                                    <Screen entry={entry} />
-                                </ErrorBoundary>
+                                {/* A screen stays in view under a sheet, where screen readers must not wander. */}
+                                <View aria-hidden={!shown} collapsable={false} style={layout.fill}>
+                                    <ErrorBoundary fallback={crashed}>
+                                        <Screen entry={entry} />
+                                    </ErrorBoundary>
+                                </View>
                             </ScreenShown>
                         </ScreenKey>
                     </ThemeProvider>

@@ -21,13 +21,13 @@ export function noteClosed(componentId: string): void {
 /** Keeps the native top bar in step with the screen and the language. */
 function NativeBar({componentId, entry}: NativeScreenProps): null {
     const language = useLanguage();
-    const {title, action, mayLeave} = useBar(entry);
+    const {title, action, mayLeave, finished} = useBar(entry);
     const guarded = mayLeave !== undefined;
     useEffect(() => {
         if (keyOf(componentId) && stackOf(entry.key)) {
-            Navigation.mergeOptions(componentId, barOptions(entry, {title, action, guarded}));
+            Navigation.mergeOptions(componentId, barOptions(entry, {title, action, guarded, finished}));
         }
-    }, [componentId, entry, title, action, guarded, language]);
+    }, [componentId, entry, title, action, guarded, finished, language]);
     useEffect(() => () => noteClosed(componentId), [componentId]);
     return null;
 }

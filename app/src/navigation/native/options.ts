@@ -4,7 +4,7 @@ import {type Options, OptionsModalPresentationStyle, OptionsModalTransitionStyle
 import addIcon from '../../../assets/icons/add.png';
 import {colors} from '../../styles/theme';
 import {i18n} from '../../utils/i18n';
-import type {BarAction} from '../bars';
+import {type BarAction, leaveLabel} from '../bars';
 import type {Entry, Presentation} from '../definitions';
 import {tabLabel, type TabName, tabs} from '../tabs';
 
@@ -58,13 +58,21 @@ interface BarLook {
     title: string;
     action?: Omit<BarAction, 'onPress'>;
     guarded?: boolean;
+    finished?: boolean;
 }
 
-export function barOptions({opens}: Entry, {title, action, guarded = false}: BarLook): Options {
+export function barOptions({opens}: Entry, {title, action, guarded = false, finished}: BarLook): Options {
     if (opens === 'sheet' || opens === 'fullScreen') {
         return {};
     }
-    const cancel = {id: 'cancel', text: i18n.t('common.cancel'), color: colors.primary, allCaps: false};
+    const cancel = {id: 'cancel', text: i18n.t(leaveLabel(finished)), color: colors.primary, allCaps: false};
+    // Android draws a changed back button without the default options, so its colour is given each time.
+    const backButton = {
+        color: colors.primary,
+        popStackOnPress: !guarded,
+        accessibilityLabel: i18n.t('common.back'),
+        testID: 'bar-back',
+    };
     const actionButton = action && {
         id: actionButtonId,
         testID: 'bar-action',
@@ -82,9 +90,7 @@ export function barOptions({opens}: Entry, {title, action, guarded = false}: Bar
             title: {text: title},
             rightButtons: actionButton ? [actionButton] : [],
             ...(opens === 'modal' && {leftButtons: [cancel]}),
-            ...(opens === 'push' && {
-                backButton: {popStackOnPress: !guarded, accessibilityLabel: i18n.t('common.back'), testID: 'bar-back'},
-            }),
+            ...(opens === 'push' && {backButton}),
         },
     };
 }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 
 import {colors} from '../../styles/theme';
-import {useBar} from '../bars';
+import {leaveLabel, useBar} from '../bars';
 import type {Entry} from '../definitions';
 import {setEntries, useLayout} from '../layout';
 import {tabLabel, tabs as tabDetails} from '../tabs';
@@ -15,13 +15,13 @@ function BarIcon({name}: {name: 'chevron-left' | 'plus'}): ReactElement {
 
 export function TopBar({entry, onLeave}: {entry: Entry; onLeave: (key: string) => void}): ReactElement {
     const {t} = useTranslation();
-    const {title, action} = useBar(entry);
-    const leaveLabel = t(entry.opens === 'modal' ? 'common.cancel' : 'common.back');
+    const {title, action, finished} = useBar(entry);
+    const label = t(entry.opens === 'modal' ? leaveLabel(finished) : 'common.back');
     return (
         <div className="top-bar">
             {entry.opens !== 'root' && (
-                <button className="leave" aria-label={leaveLabel} onClick={() => onLeave(entry.key)}>
-                    {entry.opens === 'modal' ? leaveLabel : <BarIcon name="chevron-left" />}
+                <button className="leave" aria-label={label} onClick={() => onLeave(entry.key)}>
+                    {entry.opens === 'modal' ? label : <BarIcon name="chevron-left" />}
                 </button>
             )}
             <h1>{title || t('common.appName')}</h1>

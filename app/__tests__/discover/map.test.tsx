@@ -35,9 +35,15 @@ function expectCentre(latitude, longitude) {
     return waitFor(() => expect(screen.getByTestId('native-map').props.shownRegion).toMatchObject(near));
 }
 
+function pinLabels() {
+    return screen
+        .getByTestId('native-map')
+        .findAllByType('Marker')
+        .map(pin => pin.props['aria-label']);
+}
+
 function expectPins(labels) {
-    const pins = () => screen.getByTestId('native-map').findAllByType('Marker');
-    return waitFor(() => expect(new Set(pins().map(pin => pin.props['aria-label']))).toEqual(new Set(labels)));
+    return waitFor(() => expect(new Set(pinLabels())).toEqual(new Set(labels)));
 }
 
 test('denied, it looks at Taipei, asks only once, and a pin leads through its preview to Detail', async () => {
@@ -79,6 +85,20 @@ test('a kind filters the pins, and the map goes to results that are out of sight
     await tap('Chains');
     await tap('Cafés');
     await expectPins(['阿明火鍋, Chains']);
+});
+
+test("new markers come after those that stay, since Android's map loses one at an insert", async () => {
+    await openMap();
+    for (const [kind, label] of [
+        ['Cafés', 'Corner Coffee, Cafés'],
+        ['Well-known', '鼎泰豐, Well-known'],
+    ]) {
+        await tap(new RegExp(`^${kind}`));
+        await expectPins([label]);
+        await tap(/^All/);
+        await expectPins(['2 restaurants', '鼎泰豐, Well-known', 'Corner Coffee, Cafés']);
+        expect(pinLabels()[0]).toBe(label);
+    }
 });
 
 test('restaurants that share an approximate pin are listed together', async () => {

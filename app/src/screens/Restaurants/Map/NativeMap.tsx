@@ -1,5 +1,5 @@
 import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import MapView, {Marker, type Region} from 'react-native-maps';
 
 import {PinMark} from '../../../components/restaurants/PinMark';
@@ -35,12 +35,30 @@ function NativePin({pin, label, onPress}: {pin: Pin; label: string; onPress: () 
             anchor={middle}
             tracksViewChanges={isNew}
             onPress={onPress}>
-            <PinMark count={pin.count} kind={pin.only?.category} />
+            {/* A marker takes its size from its first native child, and React Native drops a view that only lays out. */}
+            <View collapsable={false}>
+                <PinMark count={pin.count} kind={pin.only?.category} />
+            </View>
         </Marker>
     );
 }
 
+/**
+ * Keeps the pins that stay in their order, and puts new ones last. On Android the library lets a marker that is
+ * inserted among others overwrite one of them, which then can never be removed.
+ */
+function useOldestFirst(pins: Pin[]): Pin[] {
+    const [last, setLast] = useState({pins, ordered: pins});
+    if (last.pins !== pins) {
+        const places = new Map(last.ordered.map(({key}, place) => [key, place]));
+        const placeOf = ({key}: Pin): number => places.get(key) ?? places.size;
+        setLast({pins, ordered: [...pins].sort((one, other) => placeOf(one) - placeOf(other))});
+    }
+    return last.ordered;
+}
+
 export function NativeMap({camera, size, pins, position, labelOf, onMove, onPin}: SurfaceProps): ReactElement {
+    const markers = useOldestFirst(pins);
     const map = useRef<MapView>(null);
     const [initialRegion] = useState(() => regionOf(camera, size));
     const [ready, setReady] = useState(false);
@@ -78,7 +96,7 @@ export function NativeMap({camera, size, pins, position, labelOf, onMove, onPin}
             rotateEnabled={false}
             pitchEnabled={false}
             userInterfaceStyle="light">
-            {pins.map(pin => (
+            {markers.map(pin => (
                 <NativePin key={pin.key} pin={pin} label={labelOf(pin)} onPress={() => onPin(pin)} />
             ))}
         </MapView>

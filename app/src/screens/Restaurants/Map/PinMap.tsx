@@ -2,6 +2,7 @@ import {categoryLabels} from '@restaurant-discount/contract';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button, IconButton} from '../../../components/Button';
 import type {Size} from '../../../definitions/geography';
@@ -23,6 +24,8 @@ export function PinMap({found, size}: {found: Found; size: Size}): ReactElement 
     const navigator = useNavigator();
     const position = usePosition();
     const locating = useLocation(state => state.locating);
+    // From iOS 26 on, the map runs under the tab bar.
+    const {bottom} = useSafeAreaInsets();
     const {items} = found;
     const {camera, move, anyInView, showAll, goToDiner} = useCamera(found, size, position);
     const clusters = useMemo(() => clustersOf(items), [items]);
@@ -52,7 +55,7 @@ export function PinMap({found, size}: {found: Found; size: Size}): ReactElement 
                     style={styles.showAll}
                 />
             )}
-            <View style={[styles.controls, items.length === 0 && styles.hidden]}>
+            <View style={[styles.controls, {marginBottom: bottom}, items.length === 0 && styles.hidden]}>
                 <View style={styles.floating}>
                     <IconButton icon="plus" color={colors.text} label={t('discover.map.zoomIn')} onPress={zoomBy(1)} />
                     <IconButton

@@ -28,13 +28,13 @@ export function Banner({message, tone = 'info', icon, action}: Props): ReactElem
     useAnnouncement(urgent ? message : undefined);
 
     return (
-        <View style={[!stacked && layout.line, styles.banner, {backgroundColor: colors[tone]}]}>
+        // On a phone only a View can be a live region.
+        <View aria-live="polite" style={[!stacked && layout.line, styles.banner, {backgroundColor: colors[tone]}]}>
             {!stacked && <Icon name={icon ?? tones[tone].icon} size={15} color={colors[ink]} />}
             <Text
                 variant="subtitle"
                 color={ink}
                 role={urgent ? 'alert' : undefined}
-                aria-live="polite"
                 style={[styles.message, !stacked && layout.fill]}>
                 {message}
             </Text>

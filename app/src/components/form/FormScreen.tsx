@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardProvider} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -21,12 +21,17 @@ interface Props {
 /** Room under the focused field for its error. */
 const keyboardGap = 64;
 
+/** On Android the navigation library already shortens the screen by the keyboard's height. */
+const keyboardCovers = Platform.OS !== 'android';
+
 /** Rows, one submit button, and the failure above it. The focused field stays clear of the keyboard. */
 export function FormScreen({form, submitLabel, submitDisabled, children, footer}: Props): ReactElement {
     const {bottom} = useSafeAreaInsets();
     return (
-        <KeyboardProvider>
+        // Preloading focuses a hidden field, which would take the focus from one that opens with it.
+        <KeyboardProvider preload={false}>
             <KeyboardAwareScrollView
+                enabled={keyboardCovers}
                 style={layout.screen}
                 contentContainerStyle={{paddingBottom: bottom}}
                 bottomOffset={keyboardGap}

@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import type {FieldValues, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 
 import {colors, inputText, layout, touchTarget} from '../../styles/theme';
 import {IconButton} from '../Button';
@@ -10,6 +10,9 @@ import {type FieldProps, useField} from './useField';
 
 const verbatim = {autoCapitalize: 'none', autoCorrect: false, spellCheck: false} as const;
 
+/** A keyboard that composes no Zhuyin. Android has no `ascii-capable`. */
+const latinKeyboard = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
 /** Each kind of field gets the keypad and the autofill that it needs. */
 const kinds = {
     text: {},
@@ -17,7 +20,7 @@ const kinds = {
     email: {...verbatim, inputMode: 'email', autoComplete: 'email', textContentType: 'username'},
     password: {...verbatim, autoComplete: 'current-password'},
     newPassword: {...verbatim, autoComplete: 'new-password'},
-    code: {...verbatim, autoCapitalize: 'characters', keyboardType: 'ascii-capable', autoComplete: 'off'},
+    code: {...verbatim, autoCapitalize: 'characters', keyboardType: latinKeyboard, autoComplete: 'off'},
     digits: {inputMode: 'numeric', autoComplete: 'off'},
     phone: {inputMode: 'tel'},
     link: {...verbatim, inputMode: 'url'},

@@ -1,7 +1,7 @@
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 
-import {routes} from '@restaurant-discount/contract';
+import {routes, serverTimeHeader} from '@restaurant-discount/contract';
 
 import {appModule, arriveAt, launchApp, phone, see, setOnline, waitFor, withStandin} from '../support/app';
 
@@ -15,7 +15,9 @@ async function launchSettled() {
     const diner = await world.member();
     await launchApp({as: diner});
     await callApi(routes.me);
-    await waitFor(() => expect(phone.calls.filter(call => !call.status && call.path !== '/me')).toEqual([]));
+    // On a slow machine these two may have been given up on, and then never get a status.
+    const isAwaited = call => !call.status && !['/me', '/auth/refresh'].includes(call.path);
+    await waitFor(() => expect(phone.calls.filter(isAwaited)).toEqual([]));
     phone.calls.length = 0;
     return diner;
 }
@@ -95,6 +97,24 @@ test("the server's time is right on a phone whose clock is wrong, also after a l
     const minutesOn = (appModule('utils/serverClock').serverNow() - noon) / 60_000;
     expect(minutesOn).toBeGreaterThan(59.9);
     expect(minutesOn).toBeLessThan(62);
+});
+
+test("a catalogue that iOS replays from its own cache counts as unchanged, and does not set the server's time", async () => {
+    await launchSettled();
+    const {readCatalogue} = appModule('utils/api/client');
+    const {signal} = new AbortController();
+    const known = await readCatalogue(undefined, signal);
+    const headers = new Headers({etag: known.etag, [serverTimeHeader]: '2020-01-01T00:00:00.000Z'});
+    const replay = {status: 200, headers, text: async () => JSON.stringify(known)};
+    const send = global.fetch;
+    const cache = jest
+        .spyOn(global, 'fetch')
+        .mockImplementation(async (url, options) =>
+            url.endsWith(routes.catalogue.path) ? replay : send(url, options),
+        );
+
+    expect(await readCatalogue(known, signal).finally(() => cache.mockRestore())).toBe(known);
+    expect(Math.abs(appModule('utils/serverClock').serverNow() - Date.now())).toBeLessThan(3600_000);
 });
 
 test('an upload reports progress, and is sent again after a refresh', async () => {

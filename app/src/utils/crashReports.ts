@@ -38,6 +38,10 @@ export function startCrashReports(): void {
         initialScope: {tags: {appVersion: settings.version, appBuild: settings.build}},
         sendDefaultPii: false,
         enableAutoPerformanceTracing: false,
+        // A native crash is reported by the native SDKs, which never call the two filters below.
+        enableNetworkBreadcrumbs: false,
+        enableAutoBreadcrumbTracking: false,
+        enableUserInteractionBreadcrumbs: false,
         beforeBreadcrumb: breadcrumb => (isOurs(breadcrumb) ? breadcrumb : null),
         beforeSend: withoutSecrets,
     });

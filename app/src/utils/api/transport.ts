@@ -45,8 +45,13 @@ export async function sendJson({method, path, headers, signal}: Outgoing, body?:
         headers: body === undefined ? headers : {...headers, 'content-type': 'application/json'},
         body: body === undefined ? undefined : JSON.stringify(body),
     }).catch(lost);
+    const etag = response.headers.get('etag') ?? undefined;
+    // iOS may turn a 304 into the reply that its own cache holds, whose time is not the present.
+    if (response.status === 200 && etag !== undefined && etag === headers?.['if-none-match']) {
+        return readAnswer(304, '', etag);
+    }
     noteServerTime(response.headers.get(serverTimeHeader) ?? '');
-    return readAnswer(response.status, await response.text().catch(lost), response.headers.get('etag') ?? undefined);
+    return readAnswer(response.status, await response.text().catch(lost), etag);
 }
 
 /** XMLHttpRequest, because fetch tells nothing of an upload's progress. */

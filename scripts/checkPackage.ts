@@ -12,7 +12,7 @@ import {name} from '../package.json';
 const root = path.join(__dirname, '..');
 const scratch = mkdtempSync(path.join(tmpdir(), 'check-package-'));
 
-const belongs = /^(package\.json|README\.md|dist\/cli\.js|dist\/preview\/.+\.(html|js|css|json|png|ico|ttf))$/;
+const belongs = /^(package\.json|README\.md|dist\/\w+\.js|dist\/preview\/.+\.(html|js|css|json|png|ico|ttf))$/;
 const phonePackage = /node_modules\/(@?react|@?expo(\/|-|$)|@?metro|hermes)/;
 const servingWithinMs = 5 * 60_000;
 

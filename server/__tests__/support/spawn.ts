@@ -1,6 +1,5 @@
 import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {renameSync} from 'node:fs';
 import path from 'node:path';
 
 import {World} from './client';
@@ -10,13 +9,10 @@ const cli = path.join(root, 'dist/cli.js');
 
 let built = false;
 
-/** Builds the command line from the sources as they are now. The rename keeps parallel test files from half a file. */
+/** Builds the command line from the sources as they are now. */
 export function builtCli() {
     if (!built) {
-        const draft = `${cli}.${process.pid}`;
-        const script = "require('./scripts/buildServer').buildServer(process.argv[1])";
-        execFileSync(process.execPath, ['-e', script, draft], {cwd: root});
-        renameSync(draft, cli);
+        execFileSync(process.execPath, ['scripts/buildServer.js'], {cwd: root});
         built = true;
     }
     return cli;

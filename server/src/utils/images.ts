@@ -8,59 +8,23 @@ import type {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import {deserialize} from 'node:v8';
 
-import {photoLimits, type PhotoSize} from '@restaurant-discount/contract';
+import {photoLimits} from '@restaurant-discount/contract';
 
+import type {Bounds, EncodedPhoto, Outcome} from './photoEncoder';
 import {Refusal} from './refusals';
 
-/** The width and height are those of the large size. */
-type EncodedPhoto = Record<PhotoSize, Buffer> & {width: number; height: number};
-
-/** The longer side of each size, in pixels. A smaller picture is not enlarged. */
-const sides: Record<PhotoSize, number> = {large: 1600, small: 640};
-
+/** The build puts it beside the bundled server, as it is beside this file. */
+const encoder = path.join(__dirname, 'photoEncoder.js');
+const bounds: Bounds = {pixels: photoLimits.pixels, sides: {large: 1600, small: 640}};
 const secondsToEncode = 60;
 const mostWaiting = 64;
 
 /**
- * Reads the file that is its standard input, and writes out an `EncodedPhoto` or a refusal. sharp keeps no metadata
- * unless asked to.
- *
- * It runs as a process of its own. A progressive JPEG, an interlaced PNG or an AVIF is decoded whole, which at 50
+ * The encoder is a process of its own. A progressive JPEG, an interlaced PNG or an AVIF is decoded whole, which at 50
  * megapixels takes more memory than the rest of the server; and a decoder that hangs or crashes fails one upload alone.
  */
-const encoder = `
-    const {fstatSync, readSync} = require('node:fs');
-    const {serialize} = require('node:v8');
-    const sharp = require(process.argv[1]);
-    sharp.concurrency(1);
-    sharp.block({operation: ['VipsForeignLoad']});
-    sharp.unblock({operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map(format => 'VipsForeignLoad' + format)});
-
-    const within = (image, side) => image.resize(side, side, {fit: 'inside', withoutEnlargement: true});
-
-    async function encode(bytes) {
-        // Some phones' cameras write JPEGs that draw a harmless warning.
-        const upload = sharp(bytes, {autoOrient: true, failOn: 'error', limitInputPixels: false});
-        const {width, height} = await upload.metadata();
-        if (width * height > ${photoLimits.pixels}) {
-            return {refusal: 'photo_too_large'};
-        }
-        const {data, info} = await within(upload, ${sides.large}).raw().toBuffer({resolveWithObject: true});
-        const decoded = () => sharp(data, {raw: {width: info.width, height: info.height, channels: info.channels}});
-        const large = await decoded().webp({effort: 2}).toBuffer();
-        const small = await within(decoded(), ${sides.small}).webp().toBuffer();
-        return {width: info.width, height: info.height, large, small};
-    }
-
-    const bytes = Buffer.alloc(fstatSync(0).size);
-    readSync(0, bytes, {position: 0});
-    encode(bytes)
-        .catch(() => ({refusal: 'not_a_picture'}))
-        .then(outcome => process.stdout.write(serialize(outcome)));
-`;
-
 async function runEncoder(upload: FileHandle): Promise<EncodedPhoto> {
-    const child = spawn(process.execPath, ['-e', encoder, require.resolve('sharp')], {
+    const child = spawn(process.execPath, [encoder, JSON.stringify(bounds)], {
         stdio: [upload.fd, 'pipe', 'pipe'],
         timeout: secondsToEncode * 1000,
         killSignal: 'SIGKILL',
@@ -73,7 +37,7 @@ async function runEncoder(upload: FileHandle): Promise<EncodedPhoto> {
     if (exitCode !== 0) {
         throw new Error(`The photo encoder ended with ${signal ?? exitCode}. ${complaint}`);
     }
-    const outcome: EncodedPhoto | {refusal: 'photo_too_large' | 'not_a_picture'} = deserialize(output);
+    const outcome: Outcome = deserialize(output);
     if ('refusal' in outcome) {
         throw new Refusal(outcome.refusal);
     }

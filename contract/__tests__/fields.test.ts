@@ -48,6 +48,33 @@ describe('review text', () => {
     });
 });
 
+describe.each([
+    ['register', 'displayName'],
+    ['editMe', 'displayName'],
+    ['createRestaurant', 'name'],
+    ['editRestaurant', 'address'],
+    ['editRestaurant', 'phone'],
+    ['createOffer', 'title'],
+    ['createCampaign', 'title'],
+    ['createCards', 'batch'],
+])('the one line of %s, %s', (route, field) => {
+    const check = text => checkInput(routes[route].body.entries[field], text);
+
+    it('has a space for a pasted line break, and keeps joined emoji', () => {
+        expect(check(' 101\r\n號\t👨‍👩‍👧\n').value).toBe('101 號 👨‍👩‍👧');
+    });
+
+    it.each(['\x1b[31m101', '101\x7f', '101\x9b'])('refuses a control character (%#)', text => {
+        expect(Object.values(check(text).fields)).toEqual(['bad_characters']);
+    });
+});
+
+it('takes no control character in an e-mail or a link', () => {
+    expect(checkInput(routes.issueResetCode.body, {email: 'a\x1b@example.com'}).fields).toEqual({email: 'bad_email'});
+    const {fields} = checkInput(routes.editRestaurant.body, {bookingUrl: 'https://example.com/\x1b'});
+    expect(fields).toEqual({bookingUrl: 'bad_link'});
+});
+
 it('names each bad field with its problem', () => {
     const {fields} = checkInput(routes.register.body, {email: 'nobody', password: 'short'});
     expect(fields).toEqual({email: 'bad_email', password: 'too_short:8', displayName: 'required'});

@@ -18,5 +18,5 @@ export function addDays(day: string, days: number): string {
 }
 
 export function isRealDay(text: string): boolean {
-    return /^2\d{3}-\d{2}-\d{2}$/.test(text) && DateTime.fromISO(text, {zone: taipeiZone}).isValid;
+    return /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && DateTime.fromISO(text, {zone: taipeiZone}).isValid;
 }

@@ -46,6 +46,27 @@ export function trimmedText(bounds: Bounds): TextSchema {
     return v.pipe(writtenText(bounds), v.trim());
 }
 
+/** Control characters have no place in a name or an address, and would act as commands in a terminal. */
+const hasNoControls = (value: string): boolean => !/\p{Cc}/u.test(value);
+
+/** A name or a title. A pasted line break or tab becomes a space. */
+export function oneLine(bounds: Bounds): TextSchema {
+    return v.pipe(
+        trimmedText(bounds),
+        v.transform(value => value.replace(/[\t\n\v\f\r\u2028\u2029]+/g, ' ')),
+        v.check(hasNoControls, problem('bad_characters')),
+    );
+}
+
+/** Optional text that null or an empty string clears, since a form sends an empty field either way. */
+export function clearable(text: TextSchema): v.NullishSchema<v.GenericSchema<string, string | null>, undefined> {
+    const cleared = v.pipe(
+        v.string(),
+        v.transform(() => null),
+    );
+    return v.nullish(v.lazy(input => (input === '' ? cleared : text)));
+}
+
 export function wholeNumber({min, max}: Bounds): v.GenericSchema<number, number> {
     return v.pipe(
         v.number(problem('wrong_type')),
@@ -91,6 +112,7 @@ export const email = v.pipe(
     v.toLowerCase(),
     v.nonEmpty(problem('required')),
     v.regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, problem('bad_email')),
+    v.check(hasNoControls, problem('bad_email')),
 );
 
 export const newPassword = v.pipe(
@@ -106,12 +128,12 @@ export const storePin = v.pipe(
 );
 
 export const phoneNumber = v.pipe(
-    trimmedText(textLimits.phone),
+    oneLine(textLimits.phone),
     v.check(value => /\d{3}/.test(value.normalize('NFKC')), problem('bad_phone')),
 );
 
 export function isHttpsLink(value: string): boolean {
-    return /^https:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i.test(value);
+    return /^https:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i.test(value) && hasNoControls(value);
 }
 
 export const httpsLink = v.pipe(plainString(textLimits.link.max), v.trim(), v.check(isHttpsLink, problem('bad_link')));

@@ -33,9 +33,9 @@ const problemWords = {
 export type ProblemCode = keyof typeof problemWords;
 
 /** A field's problem as it travels in `error.fields`: `required`, or with its bound, `too_short:8`. */
-export type Problem = ProblemCode | `${ProblemCode}:${string}`;
+type Problem = ProblemCode | `${ProblemCode}:${string}`;
 
-export const problemCodes = Object.keys(problemWords) as ProblemCode[];
+const problemCodes = Object.keys(problemWords) as ProblemCode[];
 
 export function problem(code: ProblemCode, limit?: number | string): Problem {
     return limit === undefined ? code : `${code}:${limit}`;

@@ -37,6 +37,14 @@ it('describes every route in the OpenAPI document', async () => {
     expect(paths['/auth/register'].post.requestBody.content['application/json'].schema.required).toContain('email');
 });
 
+it('has no reference in the OpenAPI document that leads nowhere', async () => {
+    const document = await server.guest.call('openApi');
+    const references = new Set(JSON.stringify(document).match(/(?<="\$ref":")[^"]+/g));
+    expect([...references]).toEqual(['#/components/schemas/Error']);
+    const {properties} = document.paths['/admin/restaurants'].post.requestBody.content['application/json'].schema;
+    expect(properties.photoUrls).toMatchObject({type: 'array', maxItems: 10});
+});
+
 it('answers an unknown path in the shape of every other error', async () => {
     const {status, body} = await exchange(`${server.url}/nothing`);
     expect([status, body.error.code]).toEqual([404, 'not_found']);

@@ -71,7 +71,7 @@ describe.each(engines)('cards on %s', engine => {
     });
 
     it("writes the printer's sheet for Excel, again and again, with the batch's name as text", async () => {
-        const batch = '=1+1,"春節"\r\nSet-Cookie: a';
+        const batch = '=1+1,"春節"; filename=a';
         const {id, codes} = await createBatch(batch);
         const link = await asAdmin(server, 'cardSheetLink', {id});
         const {headers, bytes} = await fetchSheet(link);

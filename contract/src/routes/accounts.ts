@@ -1,15 +1,15 @@
 import * as v from 'valibot';
 
 import {resetCodeLength} from '../codes';
-import {choice, email, inputOf, knownPassword, newPassword, plainString, trimmedText, typedCode} from '../fields';
+import {choice, email, inputOf, knownPassword, newPassword, oneLine, plainString, typedCode} from '../fields';
 import {languages} from '../kinds';
 import {textLimits} from '../limits';
 import {instant, type Route} from '../route';
 
-export const roles = ['member', 'admin'] as const;
+const roles = ['member', 'admin'] as const;
 export type Role = (typeof roles)[number];
 
-export const memberView = v.object({
+const memberView = v.object({
     id: v.string(),
     email: v.string(),
     displayName: v.string(),
@@ -27,7 +27,7 @@ export type Tokens = v.InferOutput<typeof tokens>;
 const signedIn = v.object({...tokens.entries, member: memberView});
 export type SignedIn = v.InferOutput<typeof signedIn>;
 
-const displayName = trimmedText(textLimits.displayName);
+const displayName = oneLine(textLimits.displayName);
 const language = v.optional(choice(languages));
 const refreshInput = inputOf({refreshToken: plainString(1000)});
 

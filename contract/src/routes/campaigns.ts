@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {day, flag, inputOf, pageQuery, trimmedText, wholeNumber} from '../fields';
+import {day, flag, inputOf, oneLine, pageQuery, wholeNumber} from '../fields';
 import {numberLimits, textLimits} from '../limits';
 import {idParam, pageOf, type Route, taipeiDate} from '../route';
 
@@ -16,7 +16,7 @@ const campaignView = v.object({
 export type CampaignView = v.InferOutput<typeof campaignView>;
 
 const campaignInput = inputOf({
-    title: trimmedText(textLimits.campaignTitle),
+    title: oneLine(textLimits.campaignTitle),
     mealsGoal: wholeNumber(numberLimits.mealsGoal),
     endsAt: day,
 });

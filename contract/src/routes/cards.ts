@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import {cardCodeLength} from '../codes';
-import {inputOf, pageQuery, plainString, trimmedText, typedCode, wholeNumber} from '../fields';
+import {inputOf, oneLine, pageQuery, plainString, typedCode, wholeNumber} from '../fields';
 import {numberLimits, textLimits} from '../limits';
 import {idParam, instant, pageOf, type Route} from '../route';
 
@@ -32,7 +32,7 @@ export const cardRoutes = {
         summary: 'Make a batch of card codes',
         access: 'admin',
         body: inputOf({
-            batch: trimmedText(textLimits.batch),
+            batch: oneLine(textLimits.batch),
             count: wholeNumber(numberLimits.cardCount),
             keys: wholeNumber(numberLimits.cardKeys),
         }),

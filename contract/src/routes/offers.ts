@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {choice, day, flag, inputOf, trimmedText, wholeNumber} from '../fields';
+import {choice, day, flag, inputOf, oneLine, trimmedText, wholeNumber} from '../fields';
 import {offerKinds} from '../kinds';
 import {numberLimits, textLimits} from '../limits';
 import {idParam, type Route, taipeiDate} from '../route';
@@ -21,7 +21,7 @@ const offerFields = {
     rank: v.nullable(v.number()),
 };
 
-export const availabilities = ['available', 'sold_out', 'upcoming', 'unavailable'] as const;
+const availabilities = ['available', 'sold_out', 'upcoming', 'unavailable'] as const;
 export type Availability = (typeof availabilities)[number];
 
 /** An offer, with whether it can be unlocked now by the server's clock. */
@@ -36,7 +36,7 @@ export const adminOfferView = v.object({
 export type AdminOfferView = v.InferOutput<typeof adminOfferView>;
 
 const offerInput = inputOf({
-    title: trimmedText(textLimits.offerTitle),
+    title: oneLine(textLimits.offerTitle),
     terms: trimmedText(textLimits.offerTerms),
     kind: choice(offerKinds),
     validFrom: day,

@@ -5,8 +5,7 @@ import {offerKinds} from '../kinds';
 import {numberLimits, useRules} from '../limits';
 import {idParam, instant, pageOf, type Route, taipeiDate} from '../route';
 
-export const redemptionStates = ['unlocked', 'in_use', 'used', 'expired', 'void'] as const;
-export type RedemptionState = (typeof redemptionStates)[number];
+const redemptionStates = ['unlocked', 'in_use', 'used', 'expired', 'void'] as const;
 
 export const voidReasons = ['restaurant_closed', 'offer_withdrawn'] as const;
 export type VoidReason = (typeof voidReasons)[number];
@@ -15,7 +14,7 @@ export type VoidReason = (typeof voidReasons)[number];
 export const redemptionSegments = ['unlocked', 'used', 'expired'] as const;
 export type RedemptionSegment = (typeof redemptionSegments)[number];
 
-export const keyReasons = ['register', 'card', 'unlock', 'void'] as const;
+const keyReasons = ['register', 'card', 'unlock', 'void'] as const;
 export type KeyReason = (typeof keyReasons)[number];
 
 /** A redemption, with its state settled by the server's clock. */

@@ -1,6 +1,17 @@
 import * as v from 'valibot';
 
-import {choice, httpsLink, inputOf, listOf, pageQuery, phoneNumber, storePin, trimmedText} from '../fields';
+import {
+    choice,
+    clearable,
+    httpsLink,
+    inputOf,
+    listOf,
+    oneLine,
+    pageQuery,
+    phoneNumber,
+    storePin,
+    trimmedText,
+} from '../fields';
 import {categories, offerKinds} from '../kinds';
 import {listLimits, textLimits} from '../limits';
 import {anyPhotoUrl} from '../photos';
@@ -10,11 +21,11 @@ import {adminOfferView, offerView} from './offers';
 import {redemptionView} from './redemptions';
 import {reviewView} from './reviews';
 
-export const restaurantStatuses = ['open', 'closed'] as const;
+const restaurantStatuses = ['open', 'closed'] as const;
 export type RestaurantStatus = (typeof restaurantStatuses)[number];
 
 /** Where a pin came from. A `district` pin is the district's centre, and so approximate. */
-export const pinSources = ['entered', 'door', 'district'] as const;
+const pinSources = ['entered', 'door', 'district'] as const;
 export type PinSource = (typeof pinSources)[number];
 
 const listedFields = {
@@ -32,7 +43,7 @@ const listedFields = {
     ratingCount: v.number(),
 };
 
-export const catalogueItem = v.object({
+const catalogueItem = v.object({
     ...listedFields,
     photoUrl: v.nullable(v.string()),
     /** Present when the pin is only the district's centre. */
@@ -52,7 +63,7 @@ const catalogue = v.object({
 });
 export type Catalogue = v.InferOutput<typeof catalogue>;
 
-export const restaurantView = v.object({
+const restaurantView = v.object({
     ...listedFields,
     address: v.string(),
     pinSource: v.picklist(pinSources),
@@ -103,16 +114,16 @@ const coordinate = v.nullish(
 );
 
 export const restaurantInput = inputOf({
-    name: trimmedText(textLimits.restaurantName),
+    name: oneLine(textLimits.restaurantName),
     category: choice(categories),
     extraCategories: v.optional(listOf(choice(categories), categories.length)),
-    address: trimmedText(textLimits.address),
+    address: oneLine(textLimits.address),
     hours: v.optional(trimmedText(textLimits.hours)),
     pin: v.optional(storePin),
     lat: coordinate,
     lng: coordinate,
-    phone: v.nullish(phoneNumber),
-    bookingUrl: v.nullish(httpsLink),
+    phone: clearable(phoneNumber),
+    bookingUrl: clearable(httpsLink),
     photoUrls: v.optional(listOf(anyPhotoUrl, listLimits.restaurantPhotos)),
 });
 export type RestaurantInput = v.InferOutput<typeof restaurantInput>;

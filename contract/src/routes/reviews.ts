@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {choice, flag, inputOf, listOf, pageQuery, trimmedText, wholeNumber, writtenText} from '../fields';
+import {choice, flag, inputOf, listOf, oneLine, pageQuery, trimmedText, wholeNumber, writtenText} from '../fields';
 import {listLimits, numberLimits, textLimits} from '../limits';
 import {ownPhotoUrl, photoSizes} from '../photos';
 import {idParam, instant, pageOf, type Route} from '../route';
@@ -43,7 +43,7 @@ export type QueuedReview = v.InferOutput<typeof queuedReview>;
 const blockView = v.object({memberId: v.string(), displayName: v.string(), createdAt: instant});
 export type BlockView = v.InferOutput<typeof blockView>;
 
-const refusedWords = inputOf({words: listOf(trimmedText(textLimits.refusedWord), listLimits.refusedWords)});
+const refusedWords = inputOf({words: listOf(oneLine(textLimits.refusedWord), listLimits.refusedWords)});
 
 export const reviewRoutes = {
     reviews: {

@@ -101,7 +101,7 @@ describe.each(engines)('the wrong-PIN lock on %s', engine => {
         const {diner, redemption} = await tableInUse(server);
         for (const pin of [42, '42', '00420', '００４２', '0042\n', ' 0042', '', null]) {
             const {status, body} = await tryPin(diner, redemption, pin);
-            expect([status, body.error.fields]).toEqual([422, {pin: 'bad_pin'}]);
+            expect([status, body.error.fields]).toEqual([422, {pin: pin === null ? 'required' : 'bad_pin'}]);
         }
         expect((await diner.call('redemption', redemption)).triesLeft).toBe(5);
     });

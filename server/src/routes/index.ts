@@ -1,4 +1,5 @@
 import {serveAccounts} from './accounts';
+import {acceptBlanks} from './bodies';
 import {serveCampaigns} from './campaigns';
 import {serveCards} from './cards';
 import {serveOffers} from './offers';
@@ -9,6 +10,7 @@ import {serveReviews} from './reviews';
 import {serveService} from './service';
 
 export const routeGroups = [
+    acceptBlanks,
     serveService,
     serveAccounts,
     serveRestaurants,

@@ -6,8 +6,14 @@ import {version} from '../../../package.json';
 
 /** Checks that JSON Schema cannot express, such as a count of graphemes, are left to the descriptions. */
 function describe(schema: GenericSchema): JsonSchema {
-    const described = toJsonSchema(schema, {target: 'draft-2020-12', typeMode: 'input', errorMode: 'ignore'});
-    return {...described, $schema: undefined};
+    const described = toJsonSchema(schema, {
+        target: 'draft-2020-12',
+        typeMode: 'input',
+        errorMode: 'ignore',
+        // A lazy schema becomes a reference to `#/$defs`, which within the whole document would lead nowhere.
+        overrideSchema: ({jsonSchema, definitions}) => definitions[jsonSchema.$ref?.split('/').at(-1) ?? ''],
+    });
+    return {...described, $schema: undefined, $defs: undefined};
 }
 
 function parametersOf(place: 'path' | 'query', schema: GenericSchema | undefined): object[] {

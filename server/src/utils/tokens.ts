@@ -1,13 +1,17 @@
+import {randomBytes} from 'node:crypto';
+
 import {errors, type JWTPayload, jwtVerify, SignJWT} from 'jose';
 
 import type {Keyring} from './keyring';
 
 /** A token made for one use is refused for every other. */
-export type TokenUse = 'access' | 'refresh' | 'card-sheet';
+type TokenUse = 'access' | 'refresh' | 'card-sheet';
 
+/** Each has an id of its own, so that one made in the same second as another is still a new token. */
 export function signToken(keyring: Keyring, use: TokenUse, claims: JWTPayload, expiresAt: Date): Promise<string> {
     return new SignJWT(claims)
         .setProtectedHeader({alg: 'HS256'})
+        .setJti(randomBytes(6).toString('base64url'))
         .setAudience(use)
         .setExpirationTime(expiresAt)
         .sign(keyring.tokens);

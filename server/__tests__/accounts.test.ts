@@ -104,6 +104,38 @@ describe.each(engines)('accounts on %s', engine => {
         expect(await diner.refusal('me')).toBe('unauthorized');
         expect((await login(email, 'a new one!')).status).toBe(200);
     });
+
+    describe('when a reset lands while the old password is being checked', () => {
+        /** Lets the member reset their password just before the server's next database call that matches. */
+        async function resetBefore(method, matches, {email}) {
+            const {code} = await (await server.admin()).call('issueResetCode', {body: {email}});
+            const {db} = server.ctx;
+            const real = db[method].bind(db);
+            const spy = jest.spyOn(db, method).mockImplementation(async (...args) => {
+                if (matches(...args)) {
+                    spy.mockRestore();
+                    await server.guest.call('resetPassword', {body: {email, code, password: "the owner's"}});
+                }
+                return real(...args);
+            });
+        }
+
+        afterEach(() => jest.restoreAllMocks());
+
+        it('starts no sign-in with it', async () => {
+            const {member} = await server.member();
+            await resetBefore('rows', text => text.includes('INSERT INTO session'), member);
+            expect((await login(member.email)).status).toBe(401);
+        });
+
+        it('changes no password with it', async () => {
+            const intruder = await server.member();
+            await resetBefore('transaction', () => true, intruder.member);
+            const body = {currentPassword: password, password: "the intruder's"};
+            expect(await intruder.refusal('changePassword', {body})).toBe('invalid');
+            expect((await login(intruder.member.email, "the owner's")).status).toBe(200);
+        });
+    });
 });
 
 describe('sign-in limits', () => {

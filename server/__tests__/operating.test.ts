@@ -36,7 +36,8 @@ describe('a data folder', () => {
         writeFileSync(path.join(data[1], 'database.draft/PG_VERSION'), '');
 
         const created = await runCommand(['create-admin', ...owner, ...data], {ADMIN_PASSWORD: password});
-        expect(created).toEqual({exitCode: 0, output: 'Created the admin owner@example.com.\n'});
+        const output = `Making a new database in ${data[1]}.\nCreated the admin owner@example.com.\n`;
+        expect(created).toEqual({exitCode: 0, output});
     });
     afterAll(() => rmSync(scratch, {recursive: true}));
 
@@ -89,9 +90,32 @@ describe('a data folder', () => {
         expect(await admin.call('adminRestaurant', {id})).toMatchObject({hasPin: false});
     });
 
-    it('makes an existing member an admin only when told to', async () => {
-        const refused = await runCommand(['create-admin', ...owner, ...data]);
-        expect(refused).toEqual({exitCode: 1, output: expect.stringContaining('--promote')});
+    it('makes a member an admin only when told to, and demotes any admin but the last', async () => {
+        const server = await serve(data);
+        const {email} = (await server.member()).member;
+        await server.stop('SIGTERM');
+        const says = async (...args) => (await runCommand([...args, ...data])).output;
+
+        expect(await says('create-admin', '--email', email)).toContain('add --promote');
+        expect(await says('create-admin', '--email', `x${email}`, '--promote')).toContain('No account has');
+        expect(await says('demote-admin', ...owner)).toContain('last admin');
+        expect(await says('create-admin', '--email', email, '--promote')).toContain('is now an admin');
+        expect(await says('demote-admin', ...owner)).toContain('is now an ordinary member');
+
+        const restarted = await serve(data);
+        expect((await signIn(restarted, email)).member.role).toBe('admin');
+        expect((await signIn(restarted, 'owner@example.com')).member.role).toBe('member');
+    });
+
+    it.each([
+        [['create-admin', ...owner, '--name', 'A'], 'none', '--name needs at least 2 characters'],
+        [['create-admin', ...owner, '--promote'], 'none', 'There is no database in'],
+        [['replace-secret', '--clear-pins'], 'none', 'There is no database in'],
+        [['serve'], 'data/secret', 'must be a folder'],
+    ])('refuses %j on %s, and makes no database', async (args, folder, message) => {
+        const refused = await runCommand([...args, '--data', path.join(scratch, folder)]);
+        expect(refused).toEqual({exitCode: 1, output: expect.stringContaining(message)});
+        expect(readdirSync(scratch)).not.toContain('none');
     });
 });
 

@@ -58,5 +58,5 @@ it('exits when the embedded database cannot write its log, and recovers at the n
     rmSync(folder, {recursive: true});
 
     expect(failed).toMatchObject({status: 1, stderr: expect.stringContaining('The embedded database has stopped')});
-    expect(kept.output).toContain('already has an account');
+    expect(kept.output).toContain('is already an admin');
 }, 300_000);

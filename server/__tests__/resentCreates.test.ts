@@ -1,4 +1,4 @@
-import {engines} from './support/postgres';
+import {describeOnPostgres, engines} from './support/postgres';
 import {times} from './support/redeeming';
 import {testServer} from './support/server';
 
@@ -39,5 +39,20 @@ describe.each(engines)("an admin's resent create on %s", engine => {
             const offer = await admin.call('createOffer', {id, body: inputs.createOffer, idempotencyKey: 'a'});
             expect(offer.restaurantId).toBe(id);
         }
+    });
+});
+
+describeOnPostgres('a create with a key', () => {
+    const server = testServer({engine: 'postgres'});
+
+    // A use locks the campaigns before its member, so the other order would deadlock with the admin's own use.
+    it("does not wait for the admin's own row", async () => {
+        await server.setClock('2027-03-10T11:00:00Z');
+        const admin = await server.newAdmin();
+        const created = await server.ctx.db.transaction(async sql => {
+            await sql.rows('SELECT FROM member WHERE id = $1 FOR NO KEY UPDATE', [admin.member.id]);
+            return admin.call('createCampaign', {body: inputs.createCampaign, idempotencyKey: 'a'});
+        });
+        expect(created.active).toBe(true);
     });
 });

@@ -1,3 +1,5 @@
+import {createHash} from 'node:crypto';
+
 import {addDays, taipeiDay} from '@restaurant-discount/contract';
 
 import {engines} from './support/postgres';
@@ -69,9 +71,10 @@ describe.each(engines)('managing restaurants on %s', engine => {
     it('searches names, addresses and offer titles, a page at a time', async () => {
         const admin = await server.admin();
         const search = async query => admin.call('adminRestaurants', {query});
+        const name = `臺味 Noodles ${'麵'.repeat(89)}`;
         const branches = [];
         for (let count = 0; count < 23; count++) {
-            branches.push(await server.restaurant({name: '臺味 Noodles', pin: undefined}));
+            branches.push(await server.restaurant({name, pin: undefined}));
         }
         await server.offer(branches[4], {title: '100% 招待'});
 
@@ -80,6 +83,12 @@ describe.each(engines)('managing restaurants on %s', engine => {
         expect([...first.items, ...second.items].map(item => item.id)).toEqual(branches.map(branch => branch.id));
         expect(second.next).toBeUndefined();
         expect((await search({search: '%'})).items.map(item => item.id)).toEqual([branches[4].id]);
+    });
+
+    it('refuses a name that is too large to index', async () => {
+        const accents = createHash('shake256', {outputLength: 1500}).digest();
+        const name = `a${String.fromCharCode(...[...accents].map(byte => 0x300 + (byte % 112)))}`;
+        await expect(server.restaurant({name})).rejects.toThrow('too_large');
     });
 
     it('keeps one campaign active, until its last day ends', async () => {

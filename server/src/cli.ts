@@ -1,7 +1,7 @@
 import {Command} from 'commander';
 
 import {version} from '../../package.json';
-import {createAdminCommand} from './commands/createAdmin';
+import {createAdminCommand, demoteAdminCommand} from './commands/admins';
 import {demoCommand} from './commands/demo';
 import {importAddressesCommand} from './commands/importAddresses';
 import {importRestaurantsCommand} from './commands/importRestaurants';
@@ -11,11 +11,13 @@ import {standinCommand} from './commands/standin';
 import {OperatorError, Refusal} from './utils/refusals';
 
 new Command('restaurant-discount')
+    .description('The backend of Restaurant Discount. Try demo; for real use, run create-admin and then serve.')
     .version(version)
     .addCommand(serveCommand)
     .addCommand(demoCommand)
     .addCommand(standinCommand)
     .addCommand(createAdminCommand)
+    .addCommand(demoteAdminCommand)
     .addCommand(importRestaurantsCommand)
     .addCommand(importAddressesCommand)
     .addCommand(replaceSecretCommand)

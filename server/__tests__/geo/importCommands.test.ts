@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import path from 'node:path';
 
 import {runCommand, spawnServer} from '../support/spawn';
@@ -12,15 +13,17 @@ test('an operator imports a sheet, then doors, and the server lists the result',
     );
     const importSheet = (...flags) => runCommand(['import-restaurants', sheet.path, ...data, ...flags]);
 
-    expect(await importSheet()).toEqual({
-        exitCode: 1,
-        output: expect.stringMatching(/^Row 3, column D \(PIN\): must be four digits.*\nNothing was written/),
-    });
     expect(await importSheet('--dry-run', '--skip-bad-rows')).toEqual({
         exitCode: 0,
         output: expect.stringContaining('Dry run. Restaurants to add: 1\n'),
     });
-    // Had either run above written anything, this one would add nothing.
+    expect(existsSync(data[1])).toBe(false);
+    expect(await importSheet()).toEqual({
+        exitCode: 1,
+        output: expect.stringMatching(/\nRow 3, column D \(PIN\): must be four digits.*\nNothing was written/),
+    });
+    expect((await importSheet('--dry-run', '--skip-bad-rows')).output).not.toContain('no database');
+    // Had a run above written anything, this one would add nothing.
     expect(await importSheet('--skip-bad-rows')).toEqual({
         exitCode: 0,
         output: expect.stringContaining("Restaurants added: 1\n  at their district's centre (approximate): 1\n"),

@@ -79,6 +79,21 @@ describe('reading a sheet', () => {
         expect(newcomers).toHaveLength(1);
     });
 
+    test('a row whose coordinates lie at sea is named, and goes by its address', async () => {
+        const {atSea, badRows, newcomers} = await plan(withCells({lat: '24.5253', lng: '119.2603'}));
+        expect({atSea, badRows}).toEqual({atSea: [2], badRows: []});
+        expect(newcomers[0].place).toMatchObject({district: '大安區', pinSource: 'district'});
+        expect(newcomers[0].input.lat).toBeUndefined();
+    });
+
+    test('no control character of a sheet reaches a message', async () => {
+        const {badRows, ignoredColumns} = await plan(
+            '名稱\x07,類別,地址,\x1b[2J備註\n\x9b31m小店,其他,斗六市中山路1號\n',
+        );
+        expect(badRows).toEqual([['Row 2, column A (名稱�): "�31m小店" holds characters that cannot be stored.']]);
+        expect(ignoredColumns).toEqual(['�[2J備註']);
+    });
+
     test('rows are numbered as a spreadsheet shows them', async () => {
         const {badRows, ignoredColumns} = await plan(
             '名單\n\n名稱,類別,地址,備註\n"兩行\n的店",其他,斗六市中山路1號\n\n小店,其他,斗六市中山路2號,甲,乙\n',

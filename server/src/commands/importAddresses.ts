@@ -1,8 +1,7 @@
 import {Command} from 'commander';
 
 import {describeSkipped, importDoors, sharpenPins} from '../services/imports/doors';
-import {encodingOption} from './encodingOption';
-import {dataOption, withDatabase} from './options';
+import {dataOption, encodingOption, withDatabase} from './options';
 
 export const importAddressesCommand = new Command('import-addresses')
     .description("load a city's official door plates (門牌坐標), so that addresses are pinned at their door")

@@ -2,8 +2,7 @@ import {Command} from 'commander';
 
 import {addRestaurants, type Newcomer, planRestaurants, type RestaurantPlan} from '../services/imports/restaurants';
 import {OperatorError} from '../utils/refusals';
-import {encodingOption} from './encodingOption';
-import {dataOption, withDatabase} from './options';
+import {dataOption, encodingOption, withDatabase, withDatabaseOrEmpty} from './options';
 
 interface Options {
     dryRun?: true;
@@ -12,11 +11,12 @@ interface Options {
     data: string;
 }
 
-function printFindings({ignoredColumns, repeats, badRows}: RestaurantPlan): void {
+function printFindings({ignoredColumns, repeats, atSea, badRows}: RestaurantPlan): void {
     if (ignoredColumns.length > 0) {
         console.log(`Ignored columns: ${ignoredColumns.join(', ')}.`);
     }
     repeats.forEach(({row, firstRow}) => console.log(`Row ${row} repeats row ${firstRow}, and is left out.`));
+    atSea.forEach(row => console.log(`Row ${row} has coordinates at sea, so it goes by its address.`));
     badRows.flat().forEach(line => console.error(line));
 }
 
@@ -48,7 +48,7 @@ export const importRestaurantsCommand = new Command('import-restaurants')
     .addOption(encodingOption())
     .addOption(dataOption())
     .action((path: string, {dryRun, skipBadRows, encoding, data}: Options) =>
-        withDatabase(data, async ctx => {
+        (dryRun ? withDatabaseOrEmpty : withDatabase)(data, async ctx => {
             const plan = await planRestaurants(ctx, {path, encoding});
             const isRefused = plan.badRows.length > 0 && !skipBadRows;
             printFindings(plan);

@@ -1,16 +1,15 @@
 import {Command} from 'commander';
 
-import {openStoredContext} from '../utils/openContext';
 import {adoptSecret} from '../utils/secret';
-import {readSettings} from '../utils/settings';
-import {dataOption} from './options';
+import {dataOption, openDatabase, requireDatabase} from './options';
 
 export const replaceSecretCommand = new Command('replace-secret')
     .description('move to a new secret after the old one was lost or leaked')
     .requiredOption('--clear-pins', 'agree that every store PIN is cleared and everyone is signed out')
     .addOption(dataOption())
     .action(async (options: {data: string}) => {
-        const ctx = await openStoredContext(readSettings(process.env), options.data, {meetSecret: adoptSecret});
+        requireDatabase(options.data);
+        const ctx = await openDatabase(options.data, {meetSecret: adoptSecret});
         await ctx.db.close();
         console.log("The new secret is in use. Set each restaurant's PIN again to bring its offers back.");
     });

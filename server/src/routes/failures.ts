@@ -1,6 +1,6 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
-import {isOutage, isOutdatedStatement, lostItsMember} from '../utils/database/failures';
+import {isOutage, isOutdatedStatement, isTooLongToIndex, lostItsMember} from '../utils/database/failures';
 import {Refusal} from '../utils/refusals';
 
 function refusalFor(error: FastifyError): Refusal {
@@ -10,7 +10,7 @@ function refusalFor(error: FastifyError): Refusal {
     if (lostItsMember(error)) {
         return new Refusal('unauthorized');
     }
-    if (error.statusCode === 413) {
+    if (error.statusCode === 413 || isTooLongToIndex(error)) {
         return new Refusal('too_large');
     }
     if (error.statusCode && error.statusCode < 500) {

@@ -65,7 +65,9 @@ export async function locate(sql: Sql, {address, lat, lng}: Whereabouts): Promis
 
     if (typeof lat === 'number' && typeof lng === 'number') {
         const underPin = districtOfEntered({lat, lng});
-        return placeIn(named ?? underPin, {lat, lng}, 'entered');
+        // Of the districts that share a name, the address means the one in the pin's city.
+        const [inCity, ...others] = region.candidates.filter(({city}) => city === underPin.city);
+        return placeIn(named ?? (inCity && others.length === 0 ? inCity : underPin), {lat, lng}, 'entered');
     }
     if (typeof lat === 'number' || typeof lng === 'number') {
         throw invalid({[typeof lat === 'number' ? 'lng' : 'lat']: problem('needs_both_coordinates')});

@@ -1,12 +1,10 @@
-import type {Member} from '../entities/Member';
 import type {Caller, Context} from '../utils/context';
 import type {Sql} from '../utils/database/Database';
 import {digest} from '../utils/hashing';
-import {ownRow} from './accounts/members';
 
 /*
- * Idempotency. A call that changes something writes its outcome as a receipt, in the same transaction and under the
- * member's lock. A later call with the same key is answered from the receipt. A refusal leaves none.
+ * Idempotency. A call that changes something writes its outcome as a receipt, in the same transaction and under a
+ * lock. A later call with the same key is answered from the receipt. A refusal leaves none.
  */
 
 /** Housekeeping deletes a receipt after this. Until it does, the receipt still answers. */
@@ -56,7 +54,8 @@ export function transactOnce<Outcome>(
     }
     const {caller} = attempt;
     return ctx.db.transaction(async sql => {
-        ownRow(await sql.rows<Member>('SELECT * FROM member WHERE id = $1 FOR NO KEY UPDATE', [caller.id]));
+        // The key is locked, not the member, whose row would come out of order with the locks that the work takes.
+        await sql.rows('SELECT pg_advisory_xact_lock(hashtextextended($1, $2))', [key, caller.id]);
         const earlier = await readReceipt<Outcome>(sql, caller, key);
         if (earlier !== undefined) {
             return earlier;

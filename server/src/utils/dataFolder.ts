@@ -12,19 +12,31 @@ export interface DataFolder {
     release(): void;
 }
 
+const databaseIn = (folder: string): string => path.join(folder, 'database');
+
+export const holdsDatabase = (folder: string): boolean => existsSync(databaseIn(folder));
+
+function openLock(folder: string): number {
+    try {
+        mkdirSync(folder, {recursive: true, mode: 0o700});
+        return openSync(path.join(folder, 'lock'), 'a+');
+    } catch (error) {
+        throw new OperatorError(`${folder} must be a folder that this user may write in. ${(error as Error).message}`);
+    }
+}
+
 /**
  * Takes a data folder for this process alone: two processes on one embedded database would corrupt it. The kernel
  * holds the lock, so it lasts while the process is suspended and ends when the process does.
  */
 export function claimDataFolder(folder: string): DataFolder {
-    mkdirSync(folder, {recursive: true, mode: 0o700});
-    const lock = openSync(path.join(folder, 'lock'), 'a+');
+    const lock = openLock(folder);
     if (!tryLock(lock)) {
         closeSync(lock);
         throw new OperatorError(`Another process is using ${folder}. Stop it first.`);
     }
     return {
-        databasePath: path.join(folder, 'database'),
+        databasePath: databaseIn(folder),
         keptSecret(make) {
             const file = path.join(folder, 'secret');
             if (!existsSync(file)) {

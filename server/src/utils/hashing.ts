@@ -5,7 +5,7 @@ import {hash, verify} from '@node-rs/argon2';
 import type {Keyring} from './keyring';
 
 /** OWASP's least costs for argon2id, which is the library's default algorithm. */
-export const argonCosts = {memoryCost: 19_456, timeCost: 2, parallelism: 1} as const;
+const argonCosts = {memoryCost: 19_456, timeCost: 2, parallelism: 1} as const;
 
 export function hashPassword(password: string): Promise<string> {
     return hash(password, argonCosts);

@@ -1,4 +1,4 @@
-import {listLimits, type Page, plainString, problem} from '@restaurant-discount/contract';
+import {listLimits, type Page, problem} from '@restaurant-discount/contract';
 import * as v from 'valibot';
 
 import {invalid} from './refusals';
@@ -6,15 +6,15 @@ import {invalid} from './refusals';
 /** A page's query reads one row more than it shows, to learn whether another page follows. */
 export const pageRows = listLimits.page + 1;
 
-/** A text within a cursor. */
-export const cursorText = plainString(2000);
+/** Where a list that runs from the newest id starts. */
+export const aboveEveryId = String(2n ** 63n - 1n);
 
 /** The sort values of the last row of the page before, or undefined for the first page. */
 export function readCursor<Schema extends v.GenericSchema>(
     schema: Schema,
     after: string | undefined,
 ): v.InferOutput<Schema> | undefined {
-    if (after === undefined) {
+    if (!after) {
         return undefined;
     }
     const decoded = Buffer.from(after, 'base64url').toString();

@@ -5,10 +5,9 @@ import type {Sql} from '../../utils/database/Database';
 import {Refusal} from '../../utils/refusals';
 import {restaurantsHeldBy, returnHeldStock} from '../redemptions/held';
 import {moveVotes, type Vote} from '../reviews/ratings';
+import {checkNotLastAdmin, takeTurnToLeave} from './admins';
 import {ownRow} from './members';
 
-/** Any number will do, as long as every instance uses the same one and nothing else does. */
-const deletionLock = 7_310_002;
 const tries = 10;
 
 /** The restaurants whose rating or stock changes when the member goes. */
@@ -19,23 +18,12 @@ async function restaurantsTouchedBy(sql: Sql, memberId: string, now: Date): Prom
     return [...reviewed.map(({id}) => id), ...(await restaurantsHeldBy(sql, memberId, now))];
 }
 
-async function checkNotLastAdmin(sql: Sql, {id, role}: Member): Promise<void> {
-    if (role === 'admin') {
-        const others = await sql.rows("SELECT FROM member WHERE role = 'admin' AND id <> $1 LIMIT 1", [id]);
-        if (others.length === 0) {
-            throw new Refusal('last_admin');
-        }
-    }
-}
-
 /**
  * Restaurants are locked before the member, who can meanwhile review or unlock at another. Taking that one's lock out
  * of order could deadlock, so then this changes nothing and answers false.
  */
 async function tryDeleting(sql: Sql, memberId: string, now: Date): Promise<boolean> {
-    // Deletions take turns, so that two admins cannot each count on the other, nor two members who blocked or
-    // reported each other wait on each other's rows.
-    await sql.rows('SELECT pg_advisory_xact_lock($1)', [deletionLock]);
+    await takeTurnToLeave(sql);
     const restaurants = await sql.rows<Pick<Restaurant, 'id' | 'ratingBreakdown'>>(
         'SELECT id, "ratingBreakdown" FROM restaurant WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE',
         [await restaurantsTouchedBy(sql, memberId, now)],

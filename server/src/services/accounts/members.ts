@@ -11,6 +11,7 @@ import {KeyEntry} from '../../entities/KeyEntry';
 import {Member} from '../../entities/Member';
 import {toMemberView} from '../../factories/members';
 import type {Caller, Context} from '../../utils/context';
+import type {Sql} from '../../utils/database/Database';
 import {violates} from '../../utils/database/failures';
 import {hashPassword} from '../../utils/hashing';
 import {Refusal} from '../../utils/refusals';
@@ -56,6 +57,11 @@ export function ownRow([member]: Member[]): Member {
     return member;
 }
 
+/** Locks the caller's own row for the rest of a transaction. */
+export async function lockMember(sql: Sql, caller: Caller): Promise<Member> {
+    return ownRow(await sql.rows<Member>('SELECT * FROM member WHERE id = $1 FOR NO KEY UPDATE', [caller.id]));
+}
+
 export async function findMember(ctx: Context, email: string): Promise<Member | undefined> {
     const [member] = await ctx.db.rows<Member>('SELECT * FROM member WHERE email = $1', [email]);
     return member;
@@ -76,8 +82,4 @@ export async function editMember(
         [caller.id, input.displayName, input.language],
     );
     return toMemberView(ownRow(rows));
-}
-
-export async function promoteToAdmin(ctx: Context, member: Member): Promise<void> {
-    await ctx.db.manager.update(Member, {id: member.id}, {role: 'admin'});
 }

@@ -16,7 +16,7 @@ import {digest, hashPassword, passwordMatches} from '../../utils/hashing';
 import {randomCode} from '../../utils/random';
 import {found, invalid, Refusal} from '../../utils/refusals';
 import {throttle} from '../throttle';
-import {findMember, ownRow} from './members';
+import {findMember, lockMember, ownRow} from './members';
 import {startSession} from './sessions';
 
 const resetCodeSeconds = 30 * 60;
@@ -58,11 +58,18 @@ export async function changePassword(
 ): Promise<void> {
     await throttle(ctx, 'changePassword', caller.id);
     const member = ownRow(await ctx.db.manager.findBy(Member, {id: caller.id}));
+    const refusal = invalid({currentPassword: problem('wrong_password')});
     if (!(await passwordMatches(member.passwordHash, input.currentPassword))) {
-        throw invalid({currentPassword: problem('wrong_password')});
+        throw refusal;
     }
     const passwordHash = await hashPassword(input.password);
-    await ctx.db.transaction(sql => replacePassword(sql, member.id, passwordHash, caller.sessionId));
+    await ctx.db.transaction(async sql => {
+        // A reset or another change may have come first, while the hashes were worked out.
+        if ((await lockMember(sql, caller)).passwordHash !== member.passwordHash) {
+            throw refusal;
+        }
+        await replacePassword(sql, member.id, passwordHash, caller.sessionId);
+    });
 }
 
 export async function issueResetCode(ctx: Context, email: string): Promise<Reply<Routes['issueResetCode']>> {
@@ -93,6 +100,6 @@ export async function resetPassword(
             throw new Refusal('bad_reset_code');
         }
         await replacePassword(sql, member.id, passwordHash);
-        return startSession(ctx, member, sql);
+        return startSession(ctx, {...member, passwordHash}, sql);
     });
 }

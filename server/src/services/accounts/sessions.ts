@@ -31,10 +31,21 @@ export async function issueTokens(
     return {accessToken, refreshToken};
 }
 
+/**
+ * Signs a member in, unless their password has changed since their row was read. The lock makes a change that is under
+ * way either come first or find this sign-in to end.
+ */
 export async function startSession(ctx: Context, member: Member, sql: Sql = ctx.db): Promise<SignedIn> {
     const sid = randomUUID();
     const expiresAt = addSeconds(ctx.clock(), idleSeconds);
-    await sql.manager.insert(Session, {id: sid, memberId: member.id, generation: 0, expiresAt});
+    const started = await sql.rows(
+        `INSERT INTO session (id, "memberId", generation, "expiresAt")
+         SELECT $1, id, 0, $2 FROM member WHERE id = $3 AND "passwordHash" = $4 FOR SHARE RETURNING id`,
+        [sid, expiresAt, member.id, member.passwordHash],
+    );
+    if (started.length === 0) {
+        throw new Refusal('bad_credentials');
+    }
     return {...(await issueTokens(ctx, member.id, {sid, generation: 0})), member: toMemberView(member)};
 }
 

@@ -1,11 +1,10 @@
 import type {Reply, Routes} from '@restaurant-discount/contract';
 
 import {CardCode} from '../../entities/CardCode';
-import type {Member} from '../../entities/Member';
 import type {Caller, Context} from '../../utils/context';
 import type {Sql} from '../../utils/database/Database';
 import {Refusal} from '../../utils/refusals';
-import {ownRow} from '../accounts/members';
+import {lockMember} from '../accounts/members';
 import {keepReceiptSql, readReceipt, receiptKey} from '../receipts';
 import {throttle} from '../throttle';
 
@@ -48,7 +47,7 @@ export async function activateCard(
     }
     const forgive = await throttle(ctx, 'activateCard', caller.id);
     const activation = await ctx.db.transaction(async sql => {
-        ownRow(await sql.rows<Member>('SELECT * FROM member WHERE id = $1 FOR NO KEY UPDATE', [caller.id]));
+        await lockMember(sql, caller);
         return (await readReceipt<Activation>(sql, caller, key)) ?? redeem(sql, caller, code, key, ctx.clock());
     });
     await forgive();

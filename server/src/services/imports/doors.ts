@@ -7,7 +7,7 @@ import type {SheetFile} from '../../utils/sheets/text';
 import {locate} from '../geocoding';
 import {type DoorFault, doorLayout, type DoorRow, readDoor} from './doorRows';
 
-export interface DoorImport {
+interface DoorImport {
     rows: number;
     doors: number;
     /** Each city in the file, with the number of its earlier doors that were dropped. */

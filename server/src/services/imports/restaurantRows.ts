@@ -8,7 +8,7 @@ import {
     type RestaurantInput,
 } from '@restaurant-discount/contract';
 
-import {foldLabel, type Layout} from '../../utils/sheets/header';
+import {foldLabel, type Layout, printable} from '../../utils/sheets/header';
 
 export type RestaurantColumn = Exclude<keyof RestaurantInput, 'photoUrls'>;
 type Cells = Partial<Record<RestaurantColumn, string>>;
@@ -59,14 +59,7 @@ function withoutTextMark(text: string): string {
     return text.replace(/^'|^="(.*)"$/, '$1');
 }
 
-/** A cell may be wrapped by hand, but a name or an address is one line. */
-function oneLine(text: string): string {
-    return text.replace(/[\r\n\t]+/g, ' ');
-}
-
 const readers: Partial<Record<RestaurantColumn, (text: string) => unknown>> = {
-    name: oneLine,
-    address: oneLine,
     category: readKind,
     extraCategories: text => [...new Set((text.match(/[^,，;；、/／|\n]+/g) ?? []).map(readKind))],
     hours: text => text.replace(/\r\n?/g, '\n'),
@@ -88,7 +81,7 @@ export function explainCell(column: RestaurantColumn, problem: string, text: str
         const lostZero = /^\d{1,3}$/.test(text) ? `; if a spreadsheet dropped a leading zero, ${formatAsText}` : '';
         return describeProblem(problem) + lostZero;
     }
-    const shown = text && `${JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text)} `;
+    const shown = text && `"${printable(text)}" `;
     if (problem === 'bad_choice') {
         const kinds = categories.map(kind => `${kind} (${categoryLabels[kind]['zh-TW']})`);
         return `${shown}names an unknown kind; the kinds are ${kinds.join(', ')}`;

@@ -5,6 +5,7 @@ import type {Context} from '../../utils/context';
 import type {Sql} from '../../utils/database/Database';
 import {addressKey} from '../../utils/geo/address';
 import {foldText} from '../../utils/geo/addressText';
+import {isAtSea} from '../../utils/geo/outlines';
 import {OperatorError, Refusal} from '../../utils/refusals';
 import {openSheet, type Sheet, type SheetRow} from '../../utils/sheets/sheet';
 import type {SheetFile} from '../../utils/sheets/text';
@@ -25,6 +26,8 @@ export interface RestaurantPlan {
     repeats: {row: number; firstRow: number}[];
     /** For each bad row, a line for each of its faults. */
     badRows: string[][];
+    /** The rows whose coordinates were set aside, because they lie at sea. */
+    atSea: number[];
     ignoredColumns: string[];
 }
 
@@ -57,7 +60,14 @@ export async function planRestaurants(ctx: Context, file: SheetFile): Promise<Re
     const sheet = await openSheet(file, restaurantLayout);
     const known = await knownIdentities(ctx.db);
     const firstRows = new Map<string, number>();
-    const plan: RestaurantPlan = {newcomers: [], known: 0, repeats: [], badRows: [], ignoredColumns: sheet.ignored};
+    const plan: RestaurantPlan = {
+        newcomers: [],
+        known: 0,
+        repeats: [],
+        badRows: [],
+        atSea: [],
+        ignoredColumns: sheet.ignored,
+    };
     let count = 0;
 
     for await (const line of sheet.rows) {
@@ -80,8 +90,14 @@ export async function planRestaurants(ctx: Context, file: SheetFile): Promise<Re
         } else if (firstRow) {
             plan.repeats.push({row: line.row, firstRow});
         } else {
+            const {lat, lng, ...unpinned} = checked.value;
+            const isAdrift = typeof lat === 'number' && typeof lng === 'number' && isAtSea({lat, lng});
+            const input = isAdrift ? unpinned : checked.value;
+            if (isAdrift) {
+                plan.atSea.push(line.row);
+            }
             try {
-                plan.newcomers.push({input: checked.value, place: await locate(ctx.db, checked.value)});
+                plan.newcomers.push({input, place: await locate(ctx.db, input)});
                 firstRows.set(key, line.row);
             } catch (error) {
                 if (!(error instanceof Refusal && error.details.fields)) {

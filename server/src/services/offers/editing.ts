@@ -12,8 +12,9 @@ import {type OfferRow, toAdminOfferView} from '../../factories/offers';
 import type {Context} from '../../utils/context';
 import {found, invalid} from '../../utils/refusals';
 import {type Attempt, transactOnce} from '../receipts';
-import {heldCountSql, moveLastDay, voidHeld} from '../redemptions/held';
+import {moveLastDay, voidHeld} from '../redemptions/held';
 import {lockRestaurant} from '../restaurants/editing';
+import {readOffersForAdmin} from './adminView';
 import {availabilitySql} from './availability';
 
 function checkDays(validFrom: string, validTo: string): void {
@@ -54,10 +55,6 @@ export async function createOffer(
     });
 }
 
-const adminOfferSql = `
-    SELECT o.*, ${availabilitySql('$2')} AS availability, ${heldCountSql('o.id', '$3')} AS "heldCount"
-    FROM offer o JOIN restaurant r ON r.id = o."restaurantId" WHERE o.id = $1`;
-
 /** Writes only the fields sent, so a form opened earlier restores no stock. Stock sent with a withdrawal stands as sent. */
 export async function editOffer(
     ctx: Context,
@@ -71,9 +68,8 @@ export async function editOffer(
         checkDays(validFrom, validTo);
 
         const now = ctx.clock();
-        const today = taipeiDay(now);
         const lastDayMoved = validTo !== offer.validTo;
-        const withdrawn = changes.active === false || (lastDayMoved && validTo < today);
+        const withdrawn = changes.active === false || (lastDayMoved && validTo < taipeiDay(now));
         const voided = withdrawn ? await voidHeld(sql, {offerId: id}, now) : 0;
         if (lastDayMoved) {
             await moveLastDay(sql, id, validTo, now);
@@ -81,7 +77,7 @@ export async function editOffer(
         if (Object.keys(changes).length > 0) {
             await sql.manager.update(Offer, {id}, changes);
         }
-        const [edited] = await sql.rows<OfferRow & {heldCount: number}>(adminOfferSql, [id, today, now]);
-        return {...toAdminOfferView(found(edited)), voided};
+        const [edited] = await readOffersForAdmin(sql, 'id', id, now);
+        return {...found(edited), voided};
     });
 }

@@ -11,7 +11,7 @@ import * as v from 'valibot';
 import {type KeyEntryRow, toKeyEntryView} from '../../factories/keyEntries';
 import {type RedemptionRow, toRedemptionView} from '../../factories/redemptions';
 import type {Caller, Context} from '../../utils/context';
-import {pageRows, readCursor, toPage} from '../../utils/paging';
+import {aboveEveryId, pageRows, readCursor, toPage} from '../../utils/paging';
 import {found} from '../../utils/refusals';
 import {expiresAtSql, heldSql, stateSql} from './state';
 import {redemptionJsonSql, redemptionTablesSql} from './view';
@@ -66,15 +66,13 @@ export async function readRedemption(ctx: Context, caller: Caller, id: string): 
     return toRedemptionView(found(row).redemption);
 }
 
-const beyondAnyId = 2n ** 63n - 1n;
-
 export async function listKeyEntries(ctx: Context, caller: Caller, after?: string): Promise<Page<KeyEntryView>> {
     const rows = await ctx.db.rows<KeyEntryRow>(
         `SELECT entry.*, d.title AS "offerTitle", place.name AS "restaurantName"
          FROM key_entry entry
              LEFT JOIN redemption d ON d.id = entry."redemptionId"
              LEFT JOIN restaurant place ON place.id = d."restaurantId"
-         WHERE entry."memberId" = $1 AND entry.id < coalesce($2, ${beyondAnyId})
+         WHERE entry."memberId" = $1 AND entry.id < coalesce($2, ${aboveEveryId})
          ORDER BY entry.id DESC LIMIT ${pageRows}`,
         [caller.id, readCursor(rowId, after)],
     );

@@ -5,28 +5,18 @@ import {
     type Parsed,
     type Routes,
     rowId,
-    taipeiDay,
 } from '@restaurant-discount/contract';
-import * as v from 'valibot';
 
 import {Restaurant} from '../../entities/Restaurant';
-import {type OfferRow, toAdminOfferView} from '../../factories/offers';
 import {toAdminRestaurantItem} from '../../factories/restaurants';
 import type {Context} from '../../utils/context';
-import {cursorText, pageRows, readCursor, toPage} from '../../utils/paging';
+import {pageRows, readCursor, toPage} from '../../utils/paging';
 import {found} from '../../utils/refusals';
-import {availabilitySql} from '../offers/availability';
-import {heldCountSql} from '../redemptions/held';
+import {readOffersForAdmin} from '../offers/adminView';
 
 export async function readRestaurantForAdmin(ctx: Context, id: string): Promise<AdminRestaurantView> {
-    const now = ctx.clock();
     const restaurant = found(await ctx.db.manager.findOneBy(Restaurant, {id}));
-    const rows = await ctx.db.rows<OfferRow & {heldCount: number}>(
-        `SELECT o.*, ${availabilitySql('$2')} AS availability, ${heldCountSql('o.id', '$3')} AS "heldCount"
-         FROM offer o JOIN restaurant r ON r.id = o."restaurantId" WHERE r.id = $1 ORDER BY o.id DESC`,
-        [id, taipeiDay(now), now],
-    );
-    const offers = rows.map(toAdminOfferView);
+    const offers = await readOffersForAdmin(ctx.db, 'restaurantId', id, ctx.clock());
     const heldCount = offers.reduce((sum, offer) => sum + offer.heldCount, 0);
     return {...toAdminRestaurantItem(restaurant), offers, heldCount};
 }
@@ -35,21 +25,19 @@ export async function readRestaurantForAdmin(ctx: Context, id: string): Promise<
 const holdsSearch = (column: string): string =>
     `strpos(replace(lower(${column}), '臺', '台'), replace(lower($1), '臺', '台')) > 0`;
 
-const nameCursor = v.tuple([cursorText, rowId]);
-
+/** The cursor is the last restaurant's id alone, because its name may be longer than a cursor can be. */
 export async function listRestaurantsForAdmin(
     ctx: Context,
     {search = '', after}: Parsed<Routes['adminRestaurants'], 'query'>,
 ): Promise<Page<AdminRestaurantItem>> {
-    const [name, id] = readCursor(nameCursor, after) ?? ['', '0'];
     const rows = await ctx.db.rows<Restaurant>(
         `SELECT * FROM restaurant r
-         WHERE (name, id) > ($2, $3) AND (
+         WHERE (name, id) > (coalesce((SELECT name FROM restaurant WHERE id = $2), ''), $2) AND (
              ${holdsSearch('name')} OR ${holdsSearch('address')}
              OR EXISTS (SELECT FROM offer WHERE "restaurantId" = r.id AND ${holdsSearch('title')})
          )
-         ORDER BY name, id LIMIT $4`,
-        [search, name, id, pageRows],
+         ORDER BY name, id LIMIT $3`,
+        [search, readCursor(rowId, after) ?? '0', pageRows],
     );
-    return toPage(rows, toAdminRestaurantItem, row => [row.name, row.id]);
+    return toPage(rows, toAdminRestaurantItem, row => row.id);
 }

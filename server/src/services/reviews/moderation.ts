@@ -6,7 +6,7 @@ import {Review} from '../../entities/Review';
 import {type QueuedReviewRow, toQueuedReview} from '../../factories/reviews';
 import type {Caller, Context} from '../../utils/context';
 import {violates} from '../../utils/database/failures';
-import {pageRows, readCursor, toPage} from '../../utils/paging';
+import {aboveEveryId, pageRows, readCursor, toPage} from '../../utils/paging';
 import {found, Refusal} from '../../utils/refusals';
 import {lockRestaurant} from '../restaurants/editing';
 import {throttle} from '../throttle';
@@ -44,7 +44,6 @@ export async function listQueue(
     ctx: Context,
     {hidden, after}: Parsed<Routes['reviewQueue'], 'query'>,
 ): Promise<Page<QueuedReview>> {
-    const aboveEveryId = '9223372036854775807';
     const [reported, id] = readCursor(v.tuple([v.boolean(), rowId]), after) ?? [true, aboveEveryId];
     const bounds = reported ? [id, aboveEveryId] : [0, id];
     const rows = await ctx.db.rows<QueuedReviewRow>(queueSql(hidden ? 'v.hidden' : 'true'), bounds);

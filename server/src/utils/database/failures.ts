@@ -19,6 +19,11 @@ export function lostItsMember(error: unknown): boolean {
     return code === '23503' && constraint?.endsWith('_memberId_fkey') === true;
 }
 
+/** A value too long for an index, such as a name whose every character is a pile of accents. */
+export function isTooLongToIndex(error: unknown): boolean {
+    return failureOf(error).code === '54000';
+}
+
 export function isDeadlock(error: unknown): boolean {
     return failureOf(error).code === '40P01';
 }

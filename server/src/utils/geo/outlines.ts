@@ -49,7 +49,7 @@ function outlines(): Map<District, Outline> {
     return decoded;
 }
 
-function inBox({box}: Outline, {lat, lng}: Point): boolean {
+function inBox({box}: Pick<Outline, 'box'>, {lat, lng}: Point): boolean {
     return lng >= box.west && lng <= box.east && lat >= box.south && lat <= box.north;
 }
 
@@ -81,4 +81,9 @@ export function districtAt(point: Point): District | undefined {
         }))
         .sort((a, b) => a.metres - b.metres);
     return nearest && nearest.metres <= marginMetres ? nearest.district : undefined;
+}
+
+/** Whether a point is in the seas between Taiwan's islands, and so a misplaced pin, not another kind of number. */
+export function isAtSea(point: Point): boolean {
+    return inBox({box: {west: 118, east: 122.5, south: 21.5, north: 26.5}}, point) && !districtAt(point);
 }

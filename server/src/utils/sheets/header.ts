@@ -39,6 +39,12 @@ export function foldLabel(text: string): string {
         .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+/** A cell for a message: short, on one line, and without the control characters that a terminal would obey. */
+export function printable(cell: string): string {
+    const characters = [...cell.replace(/\s+/g, ' ').replace(/\p{Cc}/gu, '\ufffd')];
+    return characters.slice(0, 40).join('') + (characters.length > 40 ? '…' : '');
+}
+
 function columnNamed<Column extends string>({headings}: Layout<Column>, cell: string): Column | undefined {
     // 地址（必填） is 地址, but 街（路段） is 街路段.
     const names = [cell, cell.replace(/[(（[].*/s, '')].map(foldLabel);
@@ -75,7 +81,9 @@ export function findHeader<Column extends string>(start: string, layout: Layout<
         return column && header.columns.indexOf(column) !== header.columns.lastIndexOf(column);
     });
     if (twins.length > 0) {
-        throw new OperatorError(`Row ${header.row} has columns that mean the same: ${twins.join(', ')}. Keep one.`);
+        throw new OperatorError(
+            `Row ${header.row} has columns that mean the same: ${twins.map(printable).join(', ')}. Keep one.`,
+        );
     }
     return header;
 }

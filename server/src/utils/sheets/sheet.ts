@@ -3,7 +3,7 @@ import {pipeline} from 'node:stream';
 import {CsvError, parse} from 'csv-parse';
 
 import {OperatorError} from '../refusals';
-import {csvOptions, findHeader, type Header, type Layout} from './header';
+import {csvOptions, findHeader, type Header, type Layout, printable} from './header';
 import {readText, type SheetFile} from './text';
 
 export interface SheetRow<Column extends string> {
@@ -81,9 +81,9 @@ export async function openSheet<Column extends string>(
             const index = header.columns.indexOf(column);
             return index < 0
                 ? `${layout.headings[column][0]} (missing)`
-                : `${columnLetter(index)} (${header.cells[index]})`;
+                : `${columnLetter(index)} (${printable(header.cells[index]!)})`;
         },
-        ignored: header.cells.filter((cell, index) => cell && !header.columns[index]),
+        ignored: header.cells.filter((cell, index) => cell && !header.columns[index]).map(printable),
         rows: readRows(wholeText(), header),
     };
 }

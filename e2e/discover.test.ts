@@ -66,6 +66,18 @@ test('the selection outlives a restart, works offline, and the catalogue then co
     await app.screenshot('discover');
 });
 
+test.each(['en', 'zh-TW'])('every kind is in reach with no scrolling on a phone 360 wide (%s)', async language => {
+    const app = await launchApp({language, viewport: {width: 360, height: 740}});
+    await expectRows(app, byName);
+    const chips = await app.screen.getByRole('group').first().getByRole('checkbox').all();
+    expect(chips).toHaveLength(7);
+    for (const chip of chips) {
+        const {x, width} = await chip.boundingBox();
+        expect(width).toBeGreaterThanOrEqual(44);
+        expect(x + width).toBeLessThanOrEqual(360);
+    }
+});
+
 test('typing keeps its field and its focus', async () => {
     const app = await launchApp();
     await app.screen.getByRole('searchbox').click();

@@ -1,10 +1,10 @@
 import {categories, type Category, categoryLabels, type Language} from '@restaurant-discount/contract';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type LayoutRectangle, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {type LayoutRectangle, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {kindLooks} from '../../styles/kinds';
-import {colors, layout, radius, spacing} from '../../styles/theme';
+import {colors, layout, radius, spacing, touchTarget} from '../../styles/theme';
 import {formatNumber} from '../../utils/formats';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -20,11 +20,15 @@ interface Props {
 }
 
 const choices: Choice[] = ['all', ...categories];
-const looks = {...kindLooks, all: {icon: 'th-large', color: colors.primary}} as const;
+const looks = {...kindLooks, all: {icon: 'th-large', color: colors.primary, tint: colors.primaryTint}} as const;
+const emptyLook = {color: colors.faint, tint: colors.section};
+/** Four Chinese characters, or "Hotpot". Seven of these fit a phone 360 points wide. */
+const leastWidth = 48;
 
-/** All and the six kinds. The icon and count sit over the label, so that most of them fit across a phone. */
+/** All and the six kinds. They share the width, and scroll only on the smallest phones or with large text. */
 export function KindChips({chosen, counts, language, onPress}: Props): ReactElement {
     const {t} = useTranslation();
+    const {fontScale} = useWindowDimensions();
     const scroller = useRef<ScrollView>(null);
     const view = useRef({offset: 0, width: 0, boxes: new Map<Choice, LayoutRectangle>()}).current;
     const newest = chosen.at(-1) ?? 'all';
@@ -60,7 +64,7 @@ export function KindChips({chosen, counts, language, onPress}: Props): ReactElem
                 const label = choice === 'all' ? t('discover.allKinds') : categoryLabels[choice][language];
                 const total = counts && formatNumber(counts[choice]);
                 const isEmpty = counts?.[choice] === 0;
-                const ink = isOn ? 'white' : isEmpty ? 'muted' : 'text';
+                const look = isEmpty ? {...looks[choice], ...emptyLook} : looks[choice];
                 return (
                     <Pressable
                         key={choice}
@@ -72,18 +76,19 @@ export function KindChips({chosen, counts, language, onPress}: Props): ReactElem
                             view.boxes.set(choice, nativeEvent.layout);
                             return choice === newest && reveal();
                         }}
-                        style={({pressed}) => [styles.chip, isOn && styles.on, pressed && layout.dimmed]}>
-                        <View style={styles.top}>
-                            <Icon
-                                name={looks[choice].icon}
-                                size={15}
-                                color={ink === 'text' ? looks[choice].color : colors[ink]}
-                            />
-                            <Text variant="caption" color={isOn ? 'white' : 'muted'} style={styles.count}>
+                        style={({pressed}) => [styles.chip, {width: leastWidth * fontScale}, pressed && layout.dimmed]}>
+                        <View
+                            style={[
+                                layout.centered,
+                                styles.tile,
+                                {backgroundColor: isOn ? colors.primary : look.tint},
+                            ]}>
+                            <Icon name={look.icon} size={16} color={isOn ? colors.white : look.color} />
+                            <Text variant="caption" color={isOn ? 'white' : 'text'} style={styles.count}>
                                 {total}
                             </Text>
                         </View>
-                        <Text variant="caption" color={ink} style={styles.label}>
+                        <Text centered color={isOn ? 'primary' : isEmpty ? 'muted' : 'text'} style={styles.label}>
                             {label}
                         </Text>
                     </Pressable>
@@ -95,21 +100,9 @@ export function KindChips({chosen, counts, language, onPress}: Props): ReactElem
 
 const styles = StyleSheet.create({
     scroller: {flexGrow: 0, flexShrink: 0},
-    chips: {gap: spacing.s, paddingHorizontal: spacing.m},
-    chip: {
-        // Wide enough for four digits, so that the chips stay put while their counts change.
-        minWidth: 72,
-        minHeight: 54,
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 2,
-        padding: 6,
-        borderWidth: 1,
-        borderColor: colors.divider,
-        borderRadius: radius.box,
-    },
-    on: {borderColor: colors.primary, backgroundColor: colors.primary},
-    top: {flexDirection: 'row', alignItems: 'center', gap: 5, minHeight: 18},
-    count: {fontVariant: ['tabular-nums']},
-    label: {fontSize: 13, fontWeight: '600'},
+    chips: {flexGrow: 1, paddingHorizontal: 12},
+    chip: {flexGrow: 1, gap: 3},
+    tile: {minHeight: touchTarget, marginHorizontal: 3, paddingTop: spacing.xs, borderRadius: radius.box},
+    count: {minHeight: 17, fontVariant: ['tabular-nums']},
+    label: {fontSize: 11, lineHeight: 14, fontWeight: '600'},
 });

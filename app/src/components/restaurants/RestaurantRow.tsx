@@ -17,6 +17,7 @@ import {Icon} from '../Icon';
 import {Photo} from '../Photo';
 import {Row} from '../Row';
 import {Text} from '../Text';
+import {useLargeText} from '../useLargeText';
 
 export const rowPhotoSide = 84;
 
@@ -72,7 +73,7 @@ export const RestaurantRow = memo(function ListedRestaurant(props: Props): React
     const look = kindLooks[item.category];
     const kinds = [...new Set([item.category, ...item.extraCategories])];
     const otherOffer = bestOffer && !wantedOffers.includes(bestOffer.kind) ? wantedOffers[0] : undefined;
-    const dot = <Text variant="subtitle"> · </Text>;
+    const dot = useLargeText() ? <View style={styles.lineBreak} /> : <Text variant="subtitle"> · </Text>;
     const photoStyle = [styles.photo, {backgroundColor: look.tint}];
 
     // Each fact is a text of its own, so that a line breaks between facts and not inside a Chinese word.
@@ -119,6 +120,7 @@ export const RestaurantRow = memo(function ListedRestaurant(props: Props): React
 const styles = StyleSheet.create({
     photo: {alignSelf: 'flex-start', width: rowPhotoSide, height: rowPhotoSide, borderRadius: radius.box},
     facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+    lineBreak: {width: '100%'},
     rating: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
     offer: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
 });

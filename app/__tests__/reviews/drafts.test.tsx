@@ -5,6 +5,7 @@ import {
     fireEvent,
     gone,
     launchApp,
+    password,
     phone,
     screen,
     see,
@@ -93,6 +94,26 @@ test('the next member on the phone does not get the draft', async () => {
     await launchApp({as: await world.member()});
     await openWrite(restaurant);
     expect(openedText()).toBe('');
+});
+
+test.each([
+    ['its author gets it back', true],
+    ['nobody else does', false],
+])('when the server ends the sign-in over a draft, %s', async (_, isAuthor) => {
+    const {diner, restaurant} = await startDraft();
+    const newPassword = 'changed on another phone';
+    await diner.call('changePassword', {body: {currentPassword: password, password: newPassword}});
+    await tap('Save');
+    await see('You were signed out. Sign in again to continue.');
+    expect(storedText()).not.toContain(words);
+
+    await type('E-mail', (isAuthor ? diner : await world.member()).member.email);
+    await type('Password', isAuthor ? newPassword : password);
+    await tap('Sign in');
+    await arriveAt('Restaurants/Discover');
+    await openWrite(restaurant);
+    expect(openedText()).toBe(isAuthor ? words : '');
+    expect(storedText().includes(words)).toBe(isAuthor);
 });
 
 test('a review saved elsewhere meanwhile is replaced only after a question', async () => {

@@ -2,6 +2,7 @@ import {type Language, type MemberView, routes, type Sent, type SignedIn} from '
 import {QueryObserver} from '@tanstack/react-query';
 
 import {setLanguage, useLanguageStore} from '../stores/language';
+import {showSegment} from '../stores/myOffers';
 import {useSession} from '../stores/session';
 import {callApi} from '../utils/api/client';
 import {signInRefusals} from '../utils/api/events';
@@ -10,6 +11,7 @@ import {memberStorage, readJson, writeJson} from '../utils/storage';
 import {settleDeletion, watchPendingDeletion} from './account/pendingDeletion';
 import {forgetMemberQueries, invalidate, queryClient} from './queries/client';
 import {keyOf} from './queries/keys';
+import {returnDrafts, setDraftsAside} from './reviews/drafts';
 
 const storageKey = 'member';
 
@@ -19,9 +21,14 @@ function showMember(member: MemberView): void {
 }
 
 function forgetMember(refused: boolean): void {
+    const {member} = useSession.getState();
+    if (member && refused) {
+        setDraftsAside(member.id);
+    }
     useSession.setState({member: null, refused});
     memberStorage.clear();
     forgetMemberQueries();
+    showSegment('unlocked');
 }
 
 /** Keeps the member in step with the server, whichever screen is open, and follows a refusal of the sign-in. */
@@ -66,6 +73,7 @@ export async function restoreSession(): Promise<void> {
 export async function beginSession({member, ...tokens}: SignedIn): Promise<void> {
     await keepTokens(tokens);
     memberStorage.clear();
+    returnDrafts(member.id);
     adopt(member);
     void queryClient.invalidateQueries();
 }

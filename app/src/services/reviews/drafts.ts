@@ -19,7 +19,26 @@ export interface Draft extends ReviewContent {
 /** Whose review, of which restaurant. */
 export type ReviewOwner = Pick<ReviewView, 'memberId' | 'restaurantId'>;
 
-const storageKey = ({memberId, restaurantId}: ReviewOwner): string => `review-draft/${memberId}/${restaurantId}`;
+/** By restaurant id. */
+type Drafts = Record<string, Draft | undefined>;
+
+const storageKey = (memberId: string): string => `review-drafts/${memberId}`;
+
+function readDrafts(memberId: string): Drafts {
+    return readJson<Drafts>(memberStorage, storageKey(memberId)) ?? {};
+}
+
+function writeDrafts(memberId: string, drafts: Drafts): void {
+    if (Object.values(drafts).some(Boolean)) {
+        writeJson(memberStorage, storageKey(memberId), drafts);
+    } else {
+        memberStorage.removeItem(storageKey(memberId));
+    }
+}
+
+function setDraft({memberId, restaurantId}: ReviewOwner, draft: Draft | undefined): void {
+    writeDrafts(memberId, {...readDrafts(memberId), [restaurantId]: draft});
+}
 
 export function contentOf(review: ReviewView | null): ReviewContent {
     const {stars = 0, text = '', isFoodNote = false, photoUrls = []} = review ?? {};
@@ -38,16 +57,31 @@ export function isOvertaken({base, ...content}: Draft, saved: ReviewView | null)
 
 /** The unsaved work on a review. A draft that says what is saved, as after a lost reply, is none. */
 export function readDraft(owner: ReviewOwner, saved: ReviewView | null): Draft | undefined {
-    const draft = readJson<Draft>(memberStorage, storageKey(owner));
+    const draft = readDrafts(owner.memberId)[owner.restaurantId];
     return draft && fingerprint(draft) !== fingerprint(contentOf(saved)) ? draft : undefined;
 }
 
 export function keepDraft(owner: ReviewOwner, draft: Draft): void {
     // The system may clear the picker's copy, so an uploaded photo is kept by its address alone.
     const photos = draft.photos.map(({url, picked}) => (url ? {url} : {picked}));
-    writeJson(memberStorage, storageKey(owner), {...draft, photos});
+    setDraft(owner, {...draft, photos});
 }
 
 export function dropDraft(owner: ReviewOwner): void {
-    memberStorage.removeItem(storageKey(owner));
+    setDraft(owner, undefined);
+}
+
+let setAside: {memberId: string; drafts: Drafts} | undefined;
+
+/** For a sign-in that the server has ended. They wait in memory alone, since the account may have been deleted. */
+export function setDraftsAside(memberId: string): void {
+    setAside = {memberId, drafts: readDrafts(memberId)};
+}
+
+/** Gives the drafts back to their author. Anyone else's sign-in ends them. */
+export function returnDrafts(memberId: string): void {
+    if (setAside?.memberId === memberId) {
+        writeDrafts(memberId, setAside.drafts);
+    }
+    setAside = undefined;
 }

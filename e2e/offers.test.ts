@@ -135,28 +135,36 @@ test('offline the list stays and Use is disabled; a closing then voids the offer
     await app.gone(restaurant.name);
 });
 
-test('with the longest texts, the code, the countdown and every key fit between notch and home bar', async () => {
-    const set = await arrange('店'.repeat(100), {title: '優'.repeat(80), terms: '限'.repeat(1000)});
-    const {app} = await openKeypad(set);
-    await app.screenshot('offers-use-longest');
-    const keys = await app.screen.getByTestId('keypad').getByRole('button').all();
-    expect(keys).toHaveLength(11);
-    const browser = await app.page.context().newCDPSession(app.page);
-    for (const {insets, ...size} of [
-        {width: 320, height: 568, insets: {top: 20, bottom: 0}},
-        {width: 390, height: 844, insets: {top: 47, bottom: 34}},
-    ]) {
-        await app.page.setViewportSize(size);
-        await browser.send('Emulation.setSafeAreaInsetsOverride', {insets});
-        await app.launch();
-        await app.see('Staff: enter the store PIN');
-        await app.settle();
-        expect((await app.control('Cancel').boundingBox()).y).toBe(insets.top);
-        for (const part of [...keys, app.screen.getByTestId('use-code'), app.screen.getByTestId('countdown')]) {
-            const {x, y, width, height} = await part.boundingBox();
-            expect(height).toBeGreaterThanOrEqual(44);
-            expect(x + width).toBeLessThanOrEqual(size.width);
-            expect(y + height).toBeLessThanOrEqual(size.height - insets.bottom);
+test.each([1, 2])(
+    'with the longest texts at %d×, the code, the countdown and every key fit the screen',
+    async fontScale => {
+        const set = await arrange('店'.repeat(100), {title: '優'.repeat(80), terms: '限'.repeat(1000)});
+        const {app} = await openKeypad(set, {fontScale});
+        await app.see('往下看 More');
+        await app.screenshot(`offers-use-longest-${fontScale}x`);
+        const keys = await app.screen.getByTestId('keypad').getByRole('button').all();
+        expect(keys).toHaveLength(11);
+        const browser = await app.page.context().newCDPSession(app.page);
+        for (const {insets, ...size} of [
+            {width: 320, height: 568, insets: {top: 20, bottom: 0}},
+            {width: 390, height: 844, insets: {top: 47, bottom: 34}},
+        ]) {
+            await app.page.setViewportSize(size);
+            await browser.send('Emulation.setSafeAreaInsetsOverride', {insets});
+            await app.launch();
+            await app.see('Staff: enter the store PIN');
+            await app.settle();
+            expect((await app.control('Cancel').boundingBox()).y).toBe(insets.top);
+            for (const part of [...keys, app.screen.getByTestId('use-code'), app.screen.getByTestId('countdown')]) {
+                const {x, y, width, height} = await part.boundingBox();
+                expect(height).toBeGreaterThanOrEqual(44);
+                expect(x + width).toBeLessThanOrEqual(size.width);
+                expect(y + height).toBeLessThanOrEqual(size.height - insets.bottom);
+            }
         }
-    }
-});
+        await app.screen
+            .getByRole('group', {name: 'Offer details'})
+            .evaluate(face => face.scrollBy(0, face.scrollHeight));
+        await app.gone('往下看 More');
+    },
+);

@@ -41,6 +41,10 @@ test('acceptance 9: four stars after two make 3.0, typed through a Zhuyin compos
     await app.expectAccessible();
     await app.goBack();
     await app.control('三點零食堂').getByText('3.0').waitFor();
+    await app.openTab('profile');
+    await app.tap('My reviews');
+    await app.see('好吃又便宜服務很好！');
+    await app.expectAccessible();
 });
 
 test('a food note gets real photos through a failure and a restart, and is then read with its gallery', async () => {
@@ -133,6 +137,8 @@ test('a member reports, blocks and unblocks; the admin hides, unhides, dismisses
     await app.gone(rant);
     await app.openTab('profile');
     await app.tap('Blocked authors');
+    await app.see('酸民');
+    await app.expectAccessible();
     await app.tap('Unblock 酸民');
     await app.see('You have blocked nobody');
     await app.openTab('discover');

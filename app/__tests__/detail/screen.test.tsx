@@ -12,6 +12,7 @@ import {
     see,
     setOnline,
     tap,
+    type,
     waitFor,
     withStandin,
 } from '../support/app';
@@ -63,6 +64,9 @@ test('a guest sees the restaurant, and Reserve, Call and Directions each hand of
     expect(await linkOf('Call')).toBe('tel:+88682324931');
     expect(await linkOf('082-324932 #12')).toBe('tel:+88682324932,12');
     expect(await linkOf('Directions')).toBe('https://maps.apple.com/?daddr=25.0461%2C121.5437');
+
+    await tap('2 reviews');
+    await arriveAt('Reviews/All');
 }, 240_000);
 
 test('with no booking link Reserve dials, and a phone that cannot dial shows the number', async () => {
@@ -94,6 +98,20 @@ test("a kind leads to Discover's list of that kind, also from another tab", asyn
     await arriveAt('Restaurants/Discover');
     await gone('巷口咖啡');
     await see('連鎖鍋物');
+});
+
+test('offline, one that was never opened shows what the list knew, and the rest when the network returns', async () => {
+    const {name, address} = await world.restaurant({name: '沒去過的小店', category: 'cafe'});
+    await launchApp();
+    await type('Name, kind or district', name);
+    await see(name);
+    setOnline(false);
+    await tap(name);
+    await see('You are offline');
+    await see("Da'an District, Taipei City");
+    await see('Cafés');
+    setOnline(true);
+    await see(address);
 });
 
 test('offline shows the saved copy under the banner; back online, a restaurant that closed says so', async () => {

@@ -1,8 +1,10 @@
 import {
+    appModule,
     fireEvent,
     gone,
     launchApp,
     openTab,
+    password,
     phone,
     pullToRefresh,
     screen,
@@ -32,6 +34,15 @@ test('a guest is asked to sign in, and a new member to unlock', async () => {
     await openMine(await world.member());
     await see('Unlock an offer to see it here.');
     await see('3 keys');
+});
+
+test('the next member on the phone starts at Unlocked', async () => {
+    await openMine(await world.member());
+    await tap('Used');
+    const session = appModule('services/session');
+    await session.signOut();
+    await session.signIn({email: (await world.member()).member.email, password});
+    await see('Unlock an offer to see it here.');
 });
 
 test('closing a restaurant hides it from Discover, voids its offer, returns the key and keeps its history', async () => {
@@ -94,7 +105,7 @@ test("offline it keeps the list, disables Use, and follows the server's clock in
     phone.clockError += 300_000;
     await gone('tonight');
     await tap('Expired');
-    await see('Expired after Mar 31, 2027');
+    await see('Expired on Mar 31, 2027');
 });
 
 test('an offer can be used to the last second of its Taipei day', async () => {

@@ -1,4 +1,5 @@
 import {
+    answerAlert,
     arriveAt,
     frontScreen,
     launchApp,
@@ -84,6 +85,17 @@ describe("when a PIN's reply is lost", () => {
         await enterPin(set.diner, redemption);
         await screen.findByTestId('stamp');
     });
+});
+
+test('Cancel over a PIN that is on its way says that it cancels nothing, and staying brings the stamp', async () => {
+    await openKeypad(await table(world));
+    const release = holdCalls(({path}) => path.endsWith('/pin'));
+    await typePin(storePin);
+    await see('Checking the PIN…');
+    await tap('Cancel');
+    expect((await answerAlert('Stay')).message).toMatch(/^Leaving does not cancel the PIN/);
+    release();
+    await screen.findByTestId('stamp');
 });
 
 test('a start whose reply is lost shows the window that the server opened', async () => {

@@ -40,7 +40,7 @@ test('unlocking spends a key and a unit of stock, once for a double tap, and eve
     const set = await table(world, {stockRemaining: 5});
     await openSheet(set);
     await see('Unlock costs 1 key; you have 3.');
-    await see('An offer that expires unused returns no key.');
+    await see('Keys are not returned if it expires unused.');
     const confirm = await button('Confirm');
     fireEvent.press(confirm);
     fireEvent.press(confirm);
@@ -106,6 +106,7 @@ test("Detail's buttons say why an offer cannot be unlocked, and need a connectio
     await launchApp({as: diner});
     await openDetail(restaurant);
     expect(await button('Sold out')).toBeDisabled();
+    expect(screen.queryByText('0 left')).toBeNull();
     expect(await button('Starts Mar 2, 2027')).toBeDisabled();
     await see('Ends today');
 

@@ -7,11 +7,11 @@ import {
 } from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import {kindLooks} from '../../styles/kinds';
-import {layout, spacing} from '../../styles/theme';
-import {counted} from '../../utils/listingWords';
+import {colors, layout, spacing, touchTarget} from '../../styles/theme';
+import {describeReviewCount} from '../../utils/reviewWords';
 import {Chip} from '../Chip';
 import {Icon} from '../Icon';
 import {PhotoCarousel} from '../PhotoCarousel';
@@ -21,17 +21,44 @@ import {Text} from '../Text';
 export const carouselHeight = 220;
 
 interface Props {
-    restaurant: RestaurantView;
+    restaurant: Pick<
+        RestaurantView,
+        'name' | 'category' | 'extraCategories' | 'city' | 'district' | 'ratingAvg' | 'ratingCount' | 'photoUrls'
+    >;
     language: Language;
     /** The restaurant is demo data. */
     fictional: boolean;
     onPhoto: (index: number) => void;
     onKind: (kind: Category) => void;
+    onReviews: () => void;
 }
 
-export function RestaurantHeader({restaurant, language, fictional, onPhoto, onKind}: Props): ReactElement {
+/** The reviews are several screens further down, so the rating leads straight to them. */
+function Rating({restaurant, onReviews}: Pick<Props, 'restaurant' | 'onReviews'>): ReactElement {
     const {t} = useTranslation();
-    const {category, photoUrls, ratingAvg} = restaurant;
+    const {ratingAvg, ratingCount} = restaurant;
+    return ratingAvg === null ? (
+        <Text variant="subtitle">{t('common.noRatings')}</Text>
+    ) : (
+        <Pressable
+            role="button"
+            onPress={() => onReviews()}
+            style={({pressed}) => [layout.wrap, styles.rating, pressed && layout.dimmed]}>
+            <Text bold testID="detail-average">
+                {ratingAvg.toFixed(1)}
+            </Text>
+            <Stars value={ratingAvg} />
+            <Text variant="subtitle" color="primary">
+                {describeReviewCount(ratingCount)}
+            </Text>
+            <Icon name="chevron-right" size={11} color={colors.primary} />
+        </Pressable>
+    );
+}
+
+export function RestaurantHeader({restaurant, language, fictional, onPhoto, onKind, onReviews}: Props): ReactElement {
+    const {t} = useTranslation();
+    const {category, photoUrls} = restaurant;
     const look = kindLooks[category];
     return (
         <>
@@ -44,21 +71,7 @@ export function RestaurantHeader({restaurant, language, fictional, onPhoto, onKi
             )}
             <View style={styles.texts}>
                 <Text variant="heading">{restaurant.name}</Text>
-                <View style={[layout.wrap, styles.facts]}>
-                    {ratingAvg !== null && (
-                        <>
-                            <Text bold testID="detail-average">
-                                {ratingAvg.toFixed(1)}
-                            </Text>
-                            <Stars value={ratingAvg} />
-                        </>
-                    )}
-                    <Text variant="subtitle">
-                        {ratingAvg === null
-                            ? t('common.noRatings')
-                            : t('detail.reviewCount', counted(restaurant.ratingCount))}
-                    </Text>
-                </View>
+                <Rating restaurant={restaurant} onReviews={onReviews} />
                 <Text variant="subtitle">{placeName(language, restaurant.city, restaurant.district)}</Text>
                 {fictional && <Text variant="caption">{t('detail.demo')}</Text>}
                 <View style={[layout.wrap, styles.facts]}>
@@ -83,4 +96,11 @@ const styles = StyleSheet.create({
     noPhoto: {height: 120},
     texts: {gap: spacing.xs, paddingHorizontal: spacing.m, paddingTop: 12, paddingBottom: spacing.s},
     facts: {rowGap: 0},
+    rating: {
+        alignSelf: 'flex-start',
+        alignContent: 'center',
+        minHeight: touchTarget,
+        marginVertical: -spacing.s,
+        rowGap: 0,
+    },
 });

@@ -34,12 +34,17 @@ export function OfferSummary({offer, held}: {offer: OfferView; held?: Redemption
                     ) : (
                         <Badge icon="key" title={t('common.keys', {count: offer.keyCost})} />
                     )}
-                    <Badge
-                        tone={stock !== null && stock > 0 && stock <= fewLeft ? 'danger' : 'neutral'}
-                        title={
-                            stock === null ? t('offers.unlimited') : t('offers.stock', {amount: formatNumber(stock)})
-                        }
-                    />
+                    {/* The button says Sold out, and "0 left" would tell a holder that theirs is gone. */}
+                    {stock !== 0 && (
+                        <Badge
+                            tone={stock !== null && stock <= fewLeft ? 'danger' : 'neutral'}
+                            title={
+                                stock === null
+                                    ? t('offers.unlimited')
+                                    : t('offers.stock', {amount: formatNumber(stock)})
+                            }
+                        />
+                    )}
                 </View>
                 {held ? <TimeLeft redemption={held} /> : <LastDay day={offer.validTo} />}
             </View>

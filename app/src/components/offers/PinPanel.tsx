@@ -9,7 +9,7 @@ import {inBoth, type Words} from '../../utils/bothLanguages';
 import {watchForeground} from '../../utils/foreground';
 import {Bilingual} from './Bilingual';
 import {Keypad} from './Keypad';
-import {useIsSmallPhone} from './looks';
+import {staffText, useIsSmallPhone} from './looks';
 
 interface Props {
     message: Words;
@@ -64,7 +64,7 @@ export function PinPanel({message, alarmed, busy, disabled, triesLeft, onTyping,
     const ink = alarmed ? 'danger' : 'text';
     return (
         <View style={{gap: small ? spacing.xs : spacing.m}}>
-            <Bilingual live bold words={message} variant={small ? 'subtitle' : 'body'} color={ink} />
+            <Bilingual {...staffText} live bold words={message} variant={small ? 'subtitle' : 'body'} color={ink} />
             <Animated.View
                 accessible
                 role="img"
@@ -87,6 +87,7 @@ export function PinPanel({message, alarmed, busy, disabled, triesLeft, onTyping,
                 onErase={() => hold(digits.current.slice(0, -1))}
                 corner={
                     <Bilingual
+                        {...staffText}
                         words={t => t('offers.pin.tries', {count: triesLeft})}
                         variant="caption"
                         bold={triesLeft < useRules.pinTries}

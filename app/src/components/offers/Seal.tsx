@@ -39,7 +39,7 @@ export function Seal({size, usedAt, code}: {size: number; usedAt: string; code: 
                 color="white"
                 variant="figure"
                 allowFontScaling={false}
-                style={[{fontSize: (size * height) / 100}, style]}>
+                style={[{fontSize: (size * height) / 100, lineHeight: (size * height * 1.25) / 100}, style]}>
                 {text}
             </Text>
         </View>

@@ -1,20 +1,23 @@
 import {type RedemptionView, useRules} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {colors, radius, spacing} from '../../styles/theme';
 import {inBoth, type Words} from '../../utils/bothLanguages';
 import {useClock} from '../../utils/useClock';
 import {Text} from '../Text';
 import {Countdown} from './Clocks';
-import {codeFont, useIsSmallPhone} from './looks';
+import {codeFont, staffText, useIsSmallPhone} from './looks';
 import {TicketFace} from './TicketFace';
 
 const lastMinute = 60_000;
-const leastFaceHeight = 112;
 
 function Label({words}: {words: Words}): ReactElement {
-    return <Text variant="caption">{inBoth(words).join(' ')}</Text>;
+    return (
+        <Text {...staffText} variant="caption">
+            {inBoth(words).join(' ')}
+        </Text>
+    );
 }
 
 function Stub({code, until, small}: {code: string; until: string; small: boolean}): ReactElement {
@@ -24,13 +27,20 @@ function Stub({code, until, small}: {code: string; until: string; small: boolean
         <View style={[styles.stub, small && styles.smallStub]}>
             <View>
                 <Label words={t => t('offers.use.code')} />
-                <Text variant="figure" testID="use-code" style={[figure, codeFont]}>
+                <Text variant="figure" allowFontScaling={false} testID="use-code" style={[figure, codeFont]}>
                     {code}
                 </Text>
             </View>
             <View style={styles.end}>
                 <Label words={t => t('offers.use.timeLeft')} />
-                <Countdown until={until} length={useRules.windowSeconds} variant="figure" color={ink} style={figure} />
+                <Countdown
+                    until={until}
+                    length={useRules.windowSeconds}
+                    variant="figure"
+                    allowFontScaling={false}
+                    color={ink}
+                    style={figure}
+                />
             </View>
         </View>
     );
@@ -46,12 +56,11 @@ interface Props {
 /** What staff check. It takes the room that the panel leaves, so the code and the keypad never scroll away. */
 export function Ticket(props: Props): ReactElement {
     const small = useIsSmallPhone();
-    const {fontScale} = useWindowDimensions();
     const {state, code, useEndsAt} = props.redemption;
     const ground = props.faded ? colors.muted : colors.primary;
     return (
         <View style={[styles.ticket, small && styles.smallTicket, {borderColor: ground}]}>
-            <View style={[styles.face, {minHeight: leastFaceHeight * fontScale, backgroundColor: ground}]}>
+            <View style={[styles.face, {backgroundColor: ground}]}>
                 <TicketFace {...props} />
             </View>
             {state === 'in_use' && code && useEndsAt ? <Stub code={code} until={useEndsAt} small={small} /> : null}
@@ -69,7 +78,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.sheet,
     },
     smallTicket: {marginHorizontal: spacing.s, marginBottom: spacing.s},
-    face: {flexGrow: 1, overflow: 'hidden'},
+    face: {flexGrow: 1, minHeight: 112, overflow: 'hidden'},
     stub: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -4,13 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {offerIcons} from '../../styles/kinds';
-import {colors, layout, spacing} from '../../styles/theme';
+import {colors, layout, radius, spacing} from '../../styles/theme';
+import {inBoth} from '../../utils/bothLanguages';
 import {Icon, type IconName} from '../Icon';
 import {Photo} from '../Photo';
 import {Text} from '../Text';
-import {useIsSmallPhone} from './looks';
+import {staffText, useIsSmallPhone} from './looks';
 
 const leastPictureHeight = 56;
+const bottomPadding = 12;
 
 function Fact({icon, text, bold}: {icon: IconName; text: string; bold?: boolean}): ReactElement {
     const small = useIsSmallPhone();
@@ -38,39 +40,53 @@ export function TicketFace({redemption, displayName, faded}: Props): ReactElemen
     const small = useIsSmallPhone();
     const [height, setHeight] = useState(0);
     const [wordsHeight, setWordsHeight] = useState(Infinity);
+    const [scrolled, setScrolled] = useState(0);
     const {title, terms, kind, restaurantName, restaurantAddress, restaurantPhotoUrl} = redemption;
     return (
-        <ScrollView
-            nestedScrollEnabled
-            persistentScrollbar
-            tabIndex={0}
-            role="group"
-            aria-label={t('offers.use.details')}
-            style={StyleSheet.absoluteFill}
-            onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
-            contentContainerStyle={styles.content}>
-            {height - wordsHeight >= leastPictureHeight && (
-                <Photo
-                    url={restaurantPhotoUrl}
-                    // The small picture is on the phone already, and leaves a weak signal to the PIN.
-                    size={restaurantPhotoUrl ? 'small' : 'large'}
-                    icon={offerIcons[kind]}
-                    iconColor={faded ? colors.muted : colors.primary}
-                    style={[styles.picture, faded && styles.faded]}
-                />
+        <>
+            <ScrollView
+                nestedScrollEnabled
+                persistentScrollbar
+                tabIndex={0}
+                role="group"
+                aria-label={t('offers.use.details')}
+                style={StyleSheet.absoluteFill}
+                onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+                scrollEventThrottle={50}
+                onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y)}
+                contentContainerStyle={styles.content}>
+                {height - wordsHeight >= leastPictureHeight && (
+                    <Photo
+                        url={restaurantPhotoUrl}
+                        // The small picture is on the phone already, and leaves a weak signal to the PIN.
+                        size={restaurantPhotoUrl ? 'small' : 'large'}
+                        icon={offerIcons[kind]}
+                        iconColor={faded ? colors.muted : colors.primary}
+                        style={[styles.picture, faded && styles.faded]}
+                    />
+                )}
+                <View
+                    style={small ? styles.smallWords : styles.words}
+                    onLayout={({nativeEvent}) => setWordsHeight(nativeEvent.layout.height)}>
+                    <Text header bold color="white" variant={small ? 'title' : 'heading'}>
+                        {title}
+                    </Text>
+                    <Fact bold icon="store" text={restaurantName} />
+                    <Fact icon="map-marker-alt" text={restaurantAddress} />
+                    <Fact icon="user" text={displayName} />
+                    {terms ? <Fact icon="info-circle" text={terms} /> : null}
+                </View>
+            </ScrollView>
+            {/* Most phones draw no scroll bar at rest, and staff must not miss a term. */}
+            {wordsHeight !== Infinity && wordsHeight - height - scrolled > bottomPadding && (
+                <View aria-hidden style={[layout.line, styles.more]}>
+                    <Icon name="chevron-down" size={11} color={colors.white} />
+                    <Text {...staffText} variant="caption" color="white" bold>
+                        {inBoth(words => words('offers.use.more')).join(' ')}
+                    </Text>
+                </View>
             )}
-            <View
-                style={small ? styles.smallWords : styles.words}
-                onLayout={({nativeEvent}) => setWordsHeight(nativeEvent.layout.height)}>
-                <Text header bold color="white" variant={small ? 'title' : 'heading'}>
-                    {title}
-                </Text>
-                <Fact bold icon="store" text={restaurantName} />
-                <Fact icon="map-marker-alt" text={restaurantAddress} />
-                <Fact icon="user" text={displayName} />
-                {terms ? <Fact icon="info-circle" text={terms} /> : null}
-            </View>
-        </ScrollView>
+        </>
     );
 }
 
@@ -78,8 +94,19 @@ const styles = StyleSheet.create({
     content: {flexGrow: 1, justifyContent: 'center'},
     picture: {flexGrow: 1, backgroundColor: colors.primaryTint},
     faded: {opacity: 0.35},
-    words: {paddingHorizontal: spacing.m, paddingVertical: 12, gap: spacing.xs},
+    words: {paddingHorizontal: spacing.m, paddingVertical: bottomPadding, gap: spacing.xs},
     smallWords: {paddingHorizontal: 12, paddingVertical: spacing.s, gap: 1},
+    more: {
+        position: 'absolute',
+        right: 6,
+        bottom: 6,
+        gap: spacing.xs,
+        paddingHorizontal: spacing.s,
+        paddingVertical: 2,
+        borderRadius: radius.round,
+        backgroundColor: colors.text,
+        pointerEvents: 'none',
+    },
     fact: {flexDirection: 'row', gap: spacing.s},
     factIcon: {width: 16, height: 20},
     tallIcon: {height: 23},

@@ -7,10 +7,11 @@ export const account = {
     displayNameHint: 'Shown on reviews',
     signIn: {
         title: 'Sign in',
-        heading: 'Welcome back',
+        heading: 'Sign in to your account',
         lead: 'One membership works at every partner restaurant.',
         ended: 'You were signed out. Sign in again to continue.',
         passwordHint: 'Your password',
+        newHere: 'New here? You start with {{keys}} free keys.',
         register: 'Create an account',
         forgot: 'Forgot your password?',
     },

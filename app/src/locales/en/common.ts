@@ -37,7 +37,7 @@ export const common = {
     offlineSince: 'Offline · updated {{age}}',
     offlineEmpty: {
         title: 'You are offline',
-        message: 'Nothing is saved on this phone yet. Connect, and it will load by itself.',
+        message: 'This is not saved on your phone yet. Connect, and it will load by itself.',
     },
     loadFailed: 'This could not be loaded',
     moreFailed: 'The rest could not be loaded.',

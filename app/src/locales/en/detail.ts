@@ -4,8 +4,6 @@ export const detail = {
     photos: 'Photos',
     previousPhoto: 'Previous photo',
     nextPhoto: 'Next photo',
-    reviewCount_one: '{{total}} review',
-    reviewCount_other: '{{total}} reviews',
     kindLabel: '{{kind}}: show all',
     closed: 'This restaurant has closed. It has no offers now.',
     demo: 'Demo data: this restaurant is fictional.',

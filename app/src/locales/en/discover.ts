@@ -16,7 +16,6 @@ export const discover = {
     metres: '{{distance}} m',
     kilometres: '{{distance}} km',
     approximate: 'Approx. {{distance}}',
-    offerKinds: {discount: 'Discount', free_item: 'Free dish'},
     alsoOffers: {discount: 'Also has a discount', free_item: 'Also has a free dish'},
     pastOffer: 'Last seen: {{title}}',
     pastOffers: 'Offers are as of {{day}} and may have ended.',

@@ -28,7 +28,7 @@ export const common: Translation<typeof english> = {
 
     offline: '離線中',
     offlineSince: '離線中 · {{age}}更新',
-    offlineEmpty: {title: '目前沒有網路連線', message: '這支手機還沒有存下資料，連上網路後會自動載入。'},
+    offlineEmpty: {title: '目前沒有網路連線', message: '手機裡還沒有這些內容，連上網路後會自動載入。'},
     loadFailed: '無法載入',
     moreFailed: '無法載入其餘內容。',
     failed: '操作沒有成功',

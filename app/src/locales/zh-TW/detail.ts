@@ -7,7 +7,6 @@ export const detail: Translation<typeof english> = {
     photos: '照片',
     previousPhoto: '上一張照片',
     nextPhoto: '下一張照片',
-    reviewCount: '{{total}} 則評論',
     kindLabel: '查看所有{{kind}}',
     closed: '這家餐廳已停業，目前沒有優惠。',
     demo: '示範資料：這家餐廳是虛構的。',

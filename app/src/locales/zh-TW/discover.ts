@@ -16,7 +16,6 @@ export const discover: Translation<typeof english> = {
     metres: '{{distance}} 公尺',
     kilometres: '{{distance}} 公里',
     approximate: '約 {{distance}}',
-    offerKinds: {discount: '折扣', free_item: '招待餐點'},
     alsoOffers: {discount: '另有折扣', free_item: '另有招待餐點'},
     pastOffer: '先前優惠：{{title}}',
     pastOffers: '優惠為 {{day}} 的資料，可能已經結束。',

@@ -1,6 +1,7 @@
-import {routes} from '@restaurant-discount/contract';
+import {routes, useRules} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -8,9 +9,11 @@ import {FormHeading} from '../../components/form/FormHeading';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextRow} from '../../components/form/TextRow';
 import {useSubmitForm} from '../../components/form/useSubmitForm';
+import {Text} from '../../components/Text';
 import type {PropsOf} from '../../navigation/definitions';
 import {useNavigator} from '../../navigation/hooks';
 import {signIn} from '../../services/session';
+import {spacing} from '../../styles/theme';
 
 export default function SignInScreen({ended}: PropsOf<'Account/SignIn'>): ReactElement {
     const {t} = useTranslation();
@@ -20,6 +23,9 @@ export default function SignInScreen({ended}: PropsOf<'Account/SignIn'>): ReactE
 
     const otherWays = (
         <>
+            <Text variant="subtitle" centered style={styles.newHere}>
+                {t('account.signIn.newHere', {keys: useRules.startingKeys})}
+            </Text>
             <Button
                 kind="outline"
                 title={t('account.signIn.register')}
@@ -56,3 +62,5 @@ export default function SignInScreen({ended}: PropsOf<'Account/SignIn'>): ReactE
         </FormScreen>
     );
 }
+
+const styles = StyleSheet.create({newHere: {marginTop: spacing.m}});

@@ -24,7 +24,7 @@ export default function OfferFormScreen({restaurantId, offer}: PropsOf<'Admin/Of
     });
     useDiscardGuard(form.dirty);
     useTitle(offer && t('admin.offerForm.editTitle'));
-    const kinds = offerKinds.map(value => ({value, label: t(`discover.offerKinds.${value}`)}));
+    const kinds = offerKinds.map(value => ({value, label: t(`offers.kinds.${value}`)}));
 
     return (
         <FormScreen form={form} submitLabel={t('common.save')}>

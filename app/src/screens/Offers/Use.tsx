@@ -19,6 +19,7 @@ import {useTable} from '../../services/offers/useTable';
 import {showSegment} from '../../stores/myOffers';
 import {useMember} from '../../stores/session';
 import {colors, layout, radius, spacing} from '../../styles/theme';
+import {confirmDestructive} from '../../utils/dialogs';
 import {StaffPanel} from './parts/StaffPanel';
 
 export default function UseScreen({redemptionId, intent}: PropsOf<'Offers/Use'>): ReactElement {
@@ -30,11 +31,24 @@ export default function UseScreen({redemptionId, intent}: PropsOf<'Offers/Use'>)
     const table = useTable(redemptionId, intent);
     const {redemption} = table;
     useKeepAwake(undefined, {suppressDeactivateWarnings: true});
-    // Only a use that the member did not leave is opened again at the next launch.
-    useLeaveGuard(true, () => {
+    useLeaveGuard(true, async () => {
+        // Cancel looks as if it would call the PIN back.
+        if (table.pinInDoubt && !(await mayLeaveInDoubt())) {
+            return false;
+        }
+        // Only a use that the member did not leave is opened again at the next launch.
         forgetOpenUse();
         return true;
     });
+
+    function mayLeaveInDoubt(): Promise<boolean> {
+        return confirmDestructive({
+            title: t('offers.use.leave.title'),
+            message: t('offers.use.leave.message'),
+            confirmLabel: t('offers.use.leave.confirm'),
+            cancelLabel: t('offers.use.leave.stay'),
+        });
+    }
 
     function finish(): void {
         forgetOpenUse();

@@ -26,9 +26,11 @@ export default function GalleryScreen({urls, index: first = 0, restricted}: Prop
         <SafeAreaView style={layout.screen}>
             <View style={[layout.line, styles.bar]}>
                 <IconButton icon="times" label={t('common.close')} color={colors.text} onPress={navigator.close} />
-                <Text variant="title" centered aria-live="polite" style={styles.counter}>
-                    {`${index + 1} / ${urls.length}`}
-                </Text>
+                <View aria-live="polite" collapsable={false} style={styles.counter}>
+                    <Text variant="title" centered style={styles.digits}>
+                        {`${index + 1} / ${urls.length}`}
+                    </Text>
+                </View>
             </View>
             <PhotoPager
                 urls={urls}
@@ -73,7 +75,8 @@ export default function GalleryScreen({urls, index: first = 0, restricted}: Prop
 
 const styles = StyleSheet.create({
     bar: {padding: spacing.xs, gap: 0},
-    counter: {flex: 1, marginRight: touchTarget, fontVariant: ['tabular-nums']},
+    counter: {flex: 1, marginRight: touchTarget},
+    digits: {fontVariant: ['tabular-nums']},
     stage: {flex: 1, backgroundColor: colors.black},
     strip: {flexGrow: 0},
     thumbs: {flexGrow: 1, justifyContent: 'center', gap: 2, padding: spacing.s},

@@ -4,10 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../components/Banner';
 import {carouselHeight, RestaurantHeader} from '../../components/detail/RestaurantHeader';
-import {LoadedScreen} from '../../components/loading/LoadedScreen';
+import {Pending, SourceFrame} from '../../components/loading/LoadedScreen';
 import {SkeletonRows} from '../../components/loading/SkeletonRows';
+import {ScrollScreen} from '../../components/ScrollScreen';
 import type {PropsOf} from '../../navigation/definitions';
 import {useNavigator, useTitle} from '../../navigation/hooks';
+import {listedRestaurant} from '../../services/detail/listed';
 import {useRouteQuery} from '../../services/queries/hooks';
 import {showOnlyKind} from '../../stores/filters';
 import {useLanguage} from '../../stores/language';
@@ -22,7 +24,10 @@ export default function DetailScreen({restaurantId, name}: PropsOf<'Restaurants/
     const language = useLanguage();
     const source = useRouteQuery(routes.restaurant, {params: {id: restaurantId}});
     const operator = useRouteQuery(routes.operator).data;
-    useTitle(source.data?.name ?? name);
+    const restaurant = source.data;
+    // On a weak signal or none, the page opens with what the list knew.
+    const head = restaurant ?? listedRestaurant(restaurantId);
+    useTitle(head?.name ?? name);
 
     function showKind(kind: Category): void {
         showOnlyKind(kind);
@@ -30,25 +35,35 @@ export default function DetailScreen({restaurantId, name}: PropsOf<'Restaurants/
     }
 
     return (
-        <LoadedScreen source={source} skeleton={<SkeletonRows hero={carouselHeight} picture={0} count={5} />}>
-            {restaurant => (
-                <>
-                    {restaurant.status === 'closed' && (
-                        <Banner tone="warning" icon="store-slash" message={t('detail.closed')} />
-                    )}
+        <SourceFrame source={source}>
+            <ScrollScreen onPull={source.reload}>
+                {restaurant?.status === 'closed' && (
+                    <Banner tone="warning" icon="store-slash" message={t('detail.closed')} />
+                )}
+                {head && (
                     <RestaurantHeader
-                        restaurant={restaurant}
+                        restaurant={head}
                         language={language}
                         fictional={operator?.demo ?? false}
-                        onPhoto={index => navigator.open('Photos/Gallery', {urls: restaurant.photoUrls, index})}
+                        onPhoto={index => navigator.open('Photos/Gallery', {urls: head.photoUrls, index})}
                         onKind={showKind}
+                        onReviews={() => navigator.open('Reviews/All', {restaurantId})}
                     />
-                    <Actions restaurant={restaurant} />
-                    <RestaurantOffers restaurant={restaurant} />
-                    <Information restaurant={restaurant} />
-                    <RestaurantReviews restaurant={restaurant} />
-                </>
-            )}
-        </LoadedScreen>
+                )}
+                {restaurant ? (
+                    <>
+                        <Actions restaurant={restaurant} />
+                        <RestaurantOffers restaurant={restaurant} />
+                        <Information restaurant={restaurant} />
+                        <RestaurantReviews restaurant={restaurant} />
+                    </>
+                ) : (
+                    <Pending
+                        source={source}
+                        skeleton={<SkeletonRows hero={head ? undefined : carouselHeight} picture={0} count={5} />}
+                    />
+                )}
+            </ScrollScreen>
+        </SourceFrame>
     );
 }

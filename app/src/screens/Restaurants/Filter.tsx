@@ -70,7 +70,7 @@ export default function FilterScreen(): ReactElement {
                 {offerKinds.map(kind => (
                     <Chip
                         key={kind}
-                        title={t(`discover.offerKinds.${kind}`)}
+                        title={t(`offers.kinds.${kind}`)}
                         icon={offerIcons[kind]}
                         count={counts.offers[kind]}
                         selected={draft.offerKinds.includes(kind)}

@@ -20,6 +20,8 @@ export interface Table {
     /** A window was open on this screen, and its time ran out. */
     timedOut: boolean;
     phase: ActPhase;
+    /** A PIN went out, and the server has not said what came of it. */
+    pinInDoubt: boolean;
     /** Why the last start or PIN was refused. */
     failure: unknown;
     /** What came of the last PIN, while the window stays open. */
@@ -126,6 +128,7 @@ export function useTable(id: string, intent?: UseIntent): Table {
         stamped,
         timedOut: sawWindow && !endsAt,
         phase: ended ? 'idle' : act.phase,
+        pinInDoubt: unanswered && !ended,
         failure: pin.failure ?? opening.failure,
         answer,
         start,

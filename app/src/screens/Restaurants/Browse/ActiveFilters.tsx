@@ -42,9 +42,7 @@ export function ActiveFilters({selection, children}: {selection: Selection; chil
                     districts.map(district =>
                         removable(districtName(language, city, district), {districts: toggled(districts, district)}),
                     )}
-                {offerKinds.map(kind =>
-                    removable(t(`discover.offerKinds.${kind}`), {offerKinds: toggled(offerKinds, kind)}),
-                )}
+                {offerKinds.map(kind => removable(t(`offers.kinds.${kind}`), {offerKinds: toggled(offerKinds, kind)}))}
                 <Chip
                     title={t('discover.filter.offerNow')}
                     icon="tag"

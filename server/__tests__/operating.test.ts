@@ -123,6 +123,7 @@ it.each([
     [{DATABASE_URL: 'postgres://127.0.0.1/none'}, 'SERVER_SECRET is required'],
     [{SERVER_SECRET: 'short'}, 'SERVER_SECRET must have at least 32 characters'],
     [{TRUST_PROXY: 'true'}, 'TRUST_PROXY must list addresses'],
+    [{TRUST_PROXY: '::1, 10.0.0.0/99'}, 'TRUST_PROXY must list addresses'],
     [{PRIVACY_URL: 'example.com'}, 'PRIVACY_URL must be an https link'],
 ])('refuses to start with %j', async (env, message) => {
     expect(await runCommand(['serve'], env)).toEqual({exitCode: 1, output: expect.stringContaining(message)});

@@ -15,7 +15,11 @@ function refusalFor(error: FastifyError): Refusal {
     }
     if (error.statusCode && error.statusCode < 500) {
         // Fastify could not read the address or the body. Its own words may quote the body, so they are not passed on.
-        return new Refusal('invalid', {}, 'The request could not be read. Send a valid address, and a body as JSON.');
+        return new Refusal(
+            'invalid',
+            {},
+            'The address or the body could not be read. Send JSON, or a photo as a multipart form.',
+        );
     }
     return new Refusal(isOutage(error) || isOutdatedStatement(error) ? 'service_unavailable' : 'server_error');
 }

@@ -10,8 +10,12 @@ const onOrOff = v.pipe(
     v.transform(word => word === 'on'),
 );
 
-const listsAddresses = (text: string): boolean =>
-    text.split(',').every(item => isIP(item.trim().replace(/\/\d+$/, '')));
+function isAddressOrRange(text: string): boolean {
+    const [, address = '', bits = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text.trim()) ?? [];
+    return isIP(address) > 0 && Number(bits) <= (isIP(address) === 4 ? 32 : 128);
+}
+
+const listsAddresses = (text: string): boolean => text.split(',').every(isAddressOrRange);
 
 const environment = v.object({
     DATABASE_URL: v.optional(v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),

@@ -111,6 +111,7 @@ describe.each([
         await app.type(words.card.code, code);
         await app.tap(words.card.submit);
         await look(app, 'card-added', common.done);
+        await app.see(common.close);
         await app.tap(common.done);
 
         await app.page.route('**/unlock', route => route.abort());

@@ -146,7 +146,7 @@ test('a member reports, blocks and unblocks; the admin hides, unhides, dismisses
 
     const admin = await launchApp({as: await world.newAdmin()});
     await admin.openTab('admin');
-    await admin.tap('Reviews');
+    await admin.tap('Moderate reviews');
     await admin.see('1 open report');
     await admin.expectAccessible();
     await admin.tap('Hide: review by 酸民');

@@ -12,6 +12,10 @@ export class App {
         /** The screen in front. Covered screens stay in the page, so look for things within this. */
         this.screen = page.locator('[data-front]');
         this.errors = [];
+        this.callsUnderWay = new Set();
+        page.on('request', request => request.resourceType() === 'fetch' && this.callsUnderWay.add(request));
+        page.on('requestfinished', request => this.callsUnderWay.delete(request));
+        page.on('requestfailed', request => this.callsUnderWay.delete(request));
         page.on('pageerror', error => this.errors.push(error.stack));
         page.on('console', message => {
             if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
@@ -22,6 +26,7 @@ export class App {
 
     /** Starts the app, or kills it and starts it again. */
     async launch() {
+        this.callsUnderWay.clear();
         await this.page.goto(this.url);
         await this.page.getByTestId('tab-discover').waitFor();
     }

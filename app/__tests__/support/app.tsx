@@ -50,7 +50,7 @@ function mendTabsMock() {
 }
 
 /** Ends the app's process. The keychain and MMKV stay. */
-export function killApp() {
+function killApp() {
     rendered?.unmount();
     rendered = undefined;
     endProcess();

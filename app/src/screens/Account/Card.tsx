@@ -12,7 +12,7 @@ import {Verdict} from '../../components/offers/Verdict';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
-import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {useDiscardGuard, useFinished, useNavigator} from '../../navigation/hooks';
 import {activating} from '../../services/offers/acts';
 import {useAct} from '../../services/offers/useAct';
 import {useOnline} from '../../stores/connection';
@@ -42,6 +42,7 @@ export default function CardScreen(): ReactElement {
         },
     });
     useDiscardGuard(form.dirty && !act.result);
+    useFinished(act.result !== undefined);
 
     if (act.result) {
         return (

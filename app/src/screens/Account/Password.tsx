@@ -1,7 +1,8 @@
-import {routes, textLimits} from '@restaurant-discount/contract';
+import {routes} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {NewPasswordRow} from '../../components/account/CredentialRows';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextRow} from '../../components/form/TextRow';
 import {useSubmitForm} from '../../components/form/useSubmitForm';
@@ -33,15 +34,7 @@ export default function PasswordScreen(): ReactElement {
                 placeholder={t('account.signIn.passwordHint')}
                 next="password"
             />
-            <TextRow
-                form={form}
-                name="password"
-                kind="newPassword"
-                label={t('account.newPassword')}
-                placeholder={t('account.passwordHint', {min: textLimits.password.min})}
-                hint={t('account.changePassword.lead')}
-                next="submit"
-            />
+            <NewPasswordRow form={form} name="password" hint={t('account.changePassword.lead')} />
         </FormScreen>
     );
 }

@@ -1,7 +1,8 @@
-import {routes, textLimits, useRules} from '@restaurant-discount/contract';
+import {routes, useRules} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {EmailRow, NewPasswordRow} from '../../components/account/CredentialRows';
 import {FormHeading} from '../../components/form/FormHeading';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextRow} from '../../components/form/TextRow';
@@ -34,22 +35,8 @@ export default function RegisterScreen({email = ''}: PropsOf<'Account/Register'>
                 placeholder={t('account.displayNameHint')}
                 next="email"
             />
-            <TextRow
-                form={form}
-                name="email"
-                kind="email"
-                label={t('account.email')}
-                placeholder={t('account.emailExample')}
-                next="password"
-            />
-            <TextRow
-                form={form}
-                name="password"
-                kind="newPassword"
-                label={t('account.password')}
-                placeholder={t('account.passwordHint', {min: textLimits.password.min})}
-                next="submit"
-            />
+            <EmailRow form={form} name="email" next="password" />
+            <NewPasswordRow form={form} name="password" label={t('account.password')} />
         </FormScreen>
     );
 }

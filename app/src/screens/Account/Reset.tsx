@@ -1,7 +1,8 @@
-import {resetCodeLength, routes, textLimits} from '@restaurant-discount/contract';
+import {resetCodeLength, routes} from '@restaurant-discount/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {EmailRow, NewPasswordRow} from '../../components/account/CredentialRows';
 import {FormHeading} from '../../components/form/FormHeading';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextRow} from '../../components/form/TextRow';
@@ -27,14 +28,7 @@ export default function ResetScreen({email = ''}: PropsOf<'Account/Reset'>): Rea
         <FormScreen form={form} submitLabel={t('account.reset.submit')}>
             <FormHeading icon="unlock-alt" title={t('account.reset.heading')} lead={t('account.reset.lead')} />
             {contact ? <ContactRow contact={contact} /> : null}
-            <TextRow
-                form={form}
-                name="email"
-                kind="email"
-                label={t('account.email')}
-                placeholder={t('account.emailExample')}
-                next="code"
-            />
+            <EmailRow form={form} name="email" next="code" />
             <TextRow
                 form={form}
                 name="code"
@@ -43,14 +37,7 @@ export default function ResetScreen({email = ''}: PropsOf<'Account/Reset'>): Rea
                 placeholder={t('account.reset.codeHint', {length: resetCodeLength})}
                 next="password"
             />
-            <TextRow
-                form={form}
-                name="password"
-                kind="newPassword"
-                label={t('account.newPassword')}
-                placeholder={t('account.passwordHint', {min: textLimits.password.min})}
-                next="submit"
-            />
+            <NewPasswordRow form={form} name="password" />
         </FormScreen>
     );
 }

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {EmailRow} from '../../components/account/CredentialRows';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FormHeading} from '../../components/form/FormHeading';
@@ -43,14 +44,7 @@ export default function SignInScreen({ended}: PropsOf<'Account/SignIn'>): ReactE
         <FormScreen form={form} submitLabel={t('common.signIn')} footer={otherWays}>
             {ended && <Banner message={t('account.signIn.ended')} />}
             <FormHeading icon="utensils" title={t('account.signIn.heading')} lead={t('account.signIn.lead')} />
-            <TextRow
-                form={form}
-                name="email"
-                kind="email"
-                label={t('account.email')}
-                placeholder={t('account.emailExample')}
-                next="password"
-            />
+            <EmailRow form={form} name="email" next="password" />
             <TextRow
                 form={form}
                 name="password"

@@ -3,15 +3,15 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {EmailRow} from '../../components/account/CredentialRows';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FormHeading} from '../../components/form/FormHeading';
 import {FormScreen} from '../../components/form/FormScreen';
-import {TextRow} from '../../components/form/TextRow';
 import {useSubmitForm} from '../../components/form/useSubmitForm';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
-import {useDiscardGuard, useNavigator} from '../../navigation/hooks';
+import {useDiscardGuard, useFinished, useNavigator} from '../../navigation/hooks';
 import {type IssuedCode, issueResetCode} from '../../services/admin/resetCodes';
 import {layout} from '../../styles/theme';
 import {formatDayAndTime} from '../../utils/formats';
@@ -51,21 +51,14 @@ export default function ResetCodeScreen(): ReactElement {
         },
     });
     useDiscardGuard(form.dirty && !issued);
+    useFinished(Boolean(issued));
 
     return issued ? (
         <Issued {...issued} />
     ) : (
         <FormScreen form={form} submitLabel={t('admin.resetCode.submit')}>
             <FormHeading icon="unlock-alt" title={t('admin.resetCode.heading')} lead={t('admin.resetCode.lead')} />
-            <TextRow
-                form={form}
-                name="email"
-                kind="email"
-                label={t('account.email')}
-                placeholder={t('account.emailExample')}
-                next="submit"
-                input={notTheAdminsOwn}
-            />
+            <EmailRow form={form} name="email" next="submit" input={notTheAdminsOwn} />
             {issued === null && <Banner tone="danger" message={t('admin.resetCode.noMember')} />}
         </FormScreen>
     );

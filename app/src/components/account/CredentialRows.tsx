@@ -1,0 +1,30 @@
+import {textLimits} from '@restaurant-discount/contract';
+import type {ComponentProps, ReactElement} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {TextRow} from '../form/TextRow';
+
+type RowProps<Input extends FieldValues, Output> = ComponentProps<typeof TextRow<Input, Output>>;
+type Props<Input extends FieldValues, Output> = Omit<RowProps<Input, Output>, 'kind' | 'label' | 'placeholder'> & {
+    label?: string;
+};
+
+export function EmailRow<Input extends FieldValues, Output>(props: Props<Input, Output>): ReactElement {
+    const {t} = useTranslation();
+    return <TextRow kind="email" label={t('account.email')} placeholder={t('account.emailExample')} {...props} />;
+}
+
+export function NewPasswordRow<Input extends FieldValues, Output>(props: Props<Input, Output>): ReactElement {
+    const {t} = useTranslation();
+    const placeholder = t('account.passwordHint', {min: textLimits.password.min});
+    return (
+        <TextRow
+            kind="newPassword"
+            label={t('account.newPassword')}
+            placeholder={placeholder}
+            next="submit"
+            {...props}
+        />
+    );
+}

@@ -42,8 +42,8 @@ async function chooseInSheet(labels, button) {
 test('a row tells its kinds, place and best offer, and leads to Detail', async () => {
     await launchToList();
     expect(rowTexts().slice(1, 3)).toEqual([
-        ['老街涮涮屋', 'No ratings yet', ' · ', 'Hotpot & BBQ', "Da'an District, Taipei City", '全單九折'],
-        ['阿明火鍋', 'No ratings yet', ' · ', 'Chains, ', 'Hotpot & BBQ', "Da'an District, Taichung City"],
+        ['老街涮涮屋', 'No ratings yet', 'Hotpot & BBQ', "Da'an District, Taipei City", '全單九折'],
+        ['阿明火鍋', 'No ratings yet', 'Chains, ', 'Hotpot & BBQ', "Da'an District, Taichung City"],
     ]);
     await tap('鼎泰豐');
     await arriveAt('Restaurants/Detail');

@@ -9,3 +9,16 @@ export function summarizeRating(breakdown: readonly number[]): {ratingAvg: numbe
     const starSum = breakdown.reduce((sum, count, index) => sum + count * (index + 1), 0);
     return {ratingAvg: averageRating(starSum, ratingCount), ratingCount};
 }
+
+/** What a review adds to a rating. A hidden one adds nothing. */
+export interface Vote {
+    stars: number;
+    hidden: boolean;
+}
+
+/** A breakdown after one review has changed. A side that is left out stands for no review. */
+export function moveVote(breakdown: readonly number[], before?: Vote | null, after?: Vote | null): number[] {
+    const counts = (vote: Vote | null | undefined, stars: number): number =>
+        vote && !vote.hidden && vote.stars === stars ? 1 : 0;
+    return breakdown.map((count, index) => count - counts(before, index + 1) + counts(after, index + 1));
+}

@@ -1,4 +1,4 @@
-import {type PlacedReview, type ReviewView, routes, summarizeRating} from '@restaurant-discount/contract';
+import {moveVote, type PlacedReview, type ReviewView, routes, summarizeRating} from '@restaurant-discount/contract';
 
 import {invalidate, updateCached} from '../queries/client';
 import {reviseItems, reviseReplies, type Revision} from '../queries/revising';
@@ -23,15 +23,11 @@ export function reviseReviews(revise: Revision<ReviewView>): void {
 /** Shows the member's review as saved, or as deleted, with the rating that follows from it. */
 export function showOwnReview(restaurantId: string, memberId: string, saved: ReviewView | undefined): void {
     reviseReviews(review => (review.restaurantId === restaurantId && review.memberId === memberId ? saved : review));
-    const votes = (review: ReviewView | null | undefined, stars: number): number =>
-        review && !review.hidden && review.stars === stars ? 1 : 0;
     updateCached(routes.restaurant, {params: {id: restaurantId}}, known => {
         if (!known) {
             return undefined;
         }
-        const ratingBreakdown = known.ratingBreakdown.map(
-            (count, index) => count - votes(known.myReview, index + 1) + votes(saved, index + 1),
-        );
+        const ratingBreakdown = moveVote(known.ratingBreakdown, known.myReview, saved);
         return {...known, myReview: saved ?? null, ratingBreakdown, ...summarizeRating(ratingBreakdown)};
     });
 }

@@ -1,10 +1,12 @@
+import type {Vote} from '@restaurant-discount/contract';
+
 import type {Member} from '../../entities/Member';
 import type {Restaurant} from '../../entities/Restaurant';
 import type {Caller, Context} from '../../utils/context';
 import type {Sql} from '../../utils/database/Database';
 import {Refusal} from '../../utils/refusals';
 import {restaurantsHeldBy, returnHeldStock} from '../redemptions/held';
-import {moveVotes, type Vote} from '../reviews/ratings';
+import {moveVotes} from '../reviews/ratings';
 import {checkNotLastAdmin, takeTurnToLeave} from './admins';
 import {ownRow} from './members';
 

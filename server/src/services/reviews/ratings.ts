@@ -1,10 +1,9 @@
-import {summarizeRating} from '@restaurant-discount/contract';
+import {isDeepStrictEqual} from 'node:util';
+
+import {moveVote, summarizeRating, type Vote} from '@restaurant-discount/contract';
 
 import type {Restaurant} from '../../entities/Restaurant';
-import type {Review} from '../../entities/Review';
 import type {Sql} from '../../utils/database/Database';
-
-export type Vote = Pick<Review, 'stars' | 'hidden'>;
 
 /** One review's change. A side that is left out stands for no review. */
 interface VoteMove {
@@ -13,19 +12,15 @@ interface VoteMove {
     after?: Vote;
 }
 
-const countedStars = (vote: Vote | undefined): number | undefined => (vote?.hidden ? undefined : vote?.stars);
-
 /**
  * Stores the ratings that follow from changed reviews, one a restaurant, without counting the others again.
  * Each restaurant must have been read under its lock, before its review was.
  */
 export async function moveVotes(sql: Sql, moves: VoteMove[]): Promise<void> {
     const ratings = moves.flatMap(({restaurant, before, after}) => {
-        const [from, to] = [countedStars(before), countedStars(after)];
-        const breakdown = restaurant.ratingBreakdown.map(
-            (count, index) => count - Number(index + 1 === from) + Number(index + 1 === to),
-        );
-        return from === to ? [] : [{id: restaurant.id, breakdown, ...summarizeRating(breakdown)}];
+        const breakdown = moveVote(restaurant.ratingBreakdown, before, after);
+        const unchanged = isDeepStrictEqual(breakdown, restaurant.ratingBreakdown);
+        return unchanged ? [] : [{id: restaurant.id, breakdown, ...summarizeRating(breakdown)}];
     });
     if (ratings.length > 0) {
         await sql.rows(

@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import {type Parsed, problem, type ReviewView, type Routes} from '@restaurant-discount/contract';
+import {type Parsed, problem, type ReviewView, type Routes, type Vote} from '@restaurant-discount/contract';
 
 import type {Review} from '../../entities/Review';
 import {type ReviewRow, toReviewView} from '../../factories/reviews';
@@ -11,7 +11,7 @@ import {ownPhotoIds, setReviewPhotos} from '../photos/attaching';
 import {lockRestaurant} from '../restaurants/editing';
 import {throttle} from '../throttle';
 import {reviewColumns} from './fragments';
-import {moveVotes, type Vote} from './ratings';
+import {moveVotes} from './ratings';
 import {checkWords} from './refusedWords';
 
 type Content = Pick<Review, 'stars' | 'text' | 'isFoodNote' | 'photoIds'>;
